@@ -1,0 +1,31 @@
+// Group 1 is a valid surrogate pair, which is kept.
+const NUL_OR_SURROGATE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g
+
+/** Trims, and removes what PostgreSQL cannot store: U+0000 and lone surrogates. */
+export const sanitizeText = (text: string): string =>
+    text.replace(NUL_OR_SURROGATE, '$1').trim()
+
+/** The unit of every length limit, here and on the server. */
+export const countCodePoints = (text: string): number => [...text].length
+
+/** Returns the message for the user, or undefined when `text` fits. */
+export const validateLength = (
+    text: string,
+    maxLength: number,
+): string | undefined => {
+    const length = countCodePoints(sanitizeText(text))
+    return length > maxLength
+        ? `Use up to ${maxLength} characters. This has ${length}.`
+        : undefined
+}
+
+/** "1,250". Avoids Intl, whose output in Hermes differs by platform. */
+export const formatInteger = (value: number): string =>
+    String(value).replace(/\B(?=(\d{3})+$)/g, ',')
+
+/** "1 win", "1,250 wins" */
+export const formatCount = (
+    count: number,
+    singular: string,
+    plural: string = `${singular}s`,
+): string => `${formatInteger(count)} ${count === 1 ? singular : plural}`

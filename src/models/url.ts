@@ -1,0 +1,88 @@
+import isURL from 'validator/lib/isURL'
+import type { CategoryId } from './category'
+import { countCodePoints, sanitizeText } from './text'
+
+export const MAX_URL_LENGTH = 2048
+
+const HTTP_PREFIX = /^https?:\/\//i
+// A colon followed by a digit is a port, as in example.com:8080.
+const SCHEME_PREFIX = /^[a-z][a-z\d+.-]*:(?!\d)/i
+// React Native's URL class is incomplete, so the parts are matched here.
+const URL_PARTS = /^(?:https?:\/\/)?(?:www\.)?([^/?#]*)([^?#]*)\??([^#]*)(.*)/i
+const TRACKING_PARAMETER =
+    /^(utm_\w+|fbclid|gclid|dclid|msclkid|ttclid|twclid|igsh|igshid|mibextid|mc_cid|mc_eid|ref_src|_ga|_gl)(=|$)/i
+
+const HOST_CATEGORIES: [RegExp, CategoryId][] = [
+    [/(^|\.)(instagram\.com|instagr\.am)$/, 'instagram'],
+    [/(^|\.)(facebook\.com|fb\.com|fb\.me|fb\.watch)$/, 'facebook'],
+    [/(^|\.)(x\.com|twitter\.com)$/, 'x_twitter'],
+    [/(^|\.)tiktok\.com$/, 'tiktok'],
+    [/(^|\.)(youtube\.com|youtu\.be)$/, 'youtube'],
+]
+
+// Added by these sites' share buttons. On other sites the names can select a page.
+const SHARE_PARAMETERS: Partial<Record<CategoryId, RegExp>> = {
+    x_twitter: /^(s|t)=/,
+    tiktok: /^(_r|_t|is_from_webapp|sender_device)=/,
+    youtube: /^(si|feature)=/,
+}
+
+/** True for the only URLs that the app stores or opens. */
+export const isHttpUrl = (url: string): boolean =>
+    countCodePoints(url) <= MAX_URL_LENGTH &&
+    // isURL alone accepts "https:example.com".
+    HTTP_PREFIX.test(url) &&
+    // isURL mutates its options, so each call has its own object.
+    isURL(url, {
+        protocols: ['http', 'https'],
+        require_protocol: true,
+        disallow_auth: true,
+        allow_underscores: true,
+    })
+
+/** Adds https:// when `text` has no scheme. Returns null unless the result is an http(s) URL. */
+export const parseHttpUrl = (text: string): string | null => {
+    const trimmedText = sanitizeText(text)
+    // Android matches a scheme case-sensitively when it looks for a browser.
+    const url = SCHEME_PREFIX.test(trimmedText)
+        ? trimmedText.replace(SCHEME_PREFIX, scheme => scheme.toLowerCase())
+        : `https://${trimmedText}`
+    return isHttpUrl(url) ? url : null
+}
+
+interface UrlParts {
+    host: string
+    path: string
+    query: string
+    fragment: string
+}
+
+const splitUrl = (url: string): UrlParts => {
+    const [, host = '', path = '', query = '', fragment = ''] =
+        URL_PARTS.exec(url) ?? []
+    return { host: host.toLowerCase(), path, query, fragment }
+}
+
+/** In lower case and without "www.". */
+export const getHost = (url: string): string => splitUrl(url).host
+
+export const suggestCategory = (url: string): CategoryId => {
+    const host = getHost(url)
+    const match = HOST_CATEGORIES.find(([pattern]) => pattern.test(host))
+    return match ? match[1] : 'website'
+}
+
+/** Equal for URLs that differ only by scheme, "www.", a final slash or tracking parameters. */
+export const getUrlKey = (url: string): string => {
+    const { host, path, query, fragment } = splitUrl(url)
+    const shareParameter = SHARE_PARAMETERS[suggestCategory(url)]
+    const parameters = query
+        .split('&')
+        .filter(
+            parameter =>
+                parameter !== '' &&
+                !TRACKING_PARAMETER.test(parameter) &&
+                !shareParameter?.test(parameter),
+        )
+    return `${host}${path.replace(/\/$/, '')}?${parameters.join('&')}${fragment}`
+}

@@ -1,0 +1,47 @@
+import { DEFAULT_SETTINGS, type Settings } from '../../models/settings'
+import type { Database, Transaction } from './database'
+
+/** A small object under one key. A field that was never stored reads as its default. */
+export interface Document<T> {
+    key: string
+    defaults: T
+}
+
+export const SETTINGS_DOCUMENT: Document<Settings> = {
+    key: 'settings',
+    defaults: DEFAULT_SETTINGS,
+}
+
+export const readDocument = async <T>(
+    transaction: Transaction,
+    { key, defaults }: Document<T>,
+): Promise<T> => ({
+    ...defaults,
+    ...(await transaction.readValue(key, {})),
+})
+
+/** Stores `changes` over the stored fields, and returns the whole document. */
+export const writeDocument = async <T>(
+    transaction: Transaction,
+    document: Document<T>,
+    changes: Partial<T>,
+): Promise<T> => {
+    const value = { ...(await readDocument(transaction, document)), ...changes }
+    transaction.writeValue(document.key, value)
+    return value
+}
+
+export const loadDocument = <T>(
+    database: Database,
+    document: Document<T>,
+): Promise<T> =>
+    database.runTransaction(transaction => readDocument(transaction, document))
+
+export const updateDocument = <T>(
+    database: Database,
+    document: Document<T>,
+    changes: Partial<T>,
+): Promise<T> =>
+    database.runTransaction(transaction =>
+        writeDocument(transaction, document, changes),
+    )

@@ -1,0 +1,33 @@
+import type { CategoryId } from '../../models/category'
+import type { DayDate } from '../../models/day'
+import type { MonthSummaries } from '../../models/daySummary'
+import {
+    createUndoEvent,
+    type EntryEvent,
+    findUncancelledEntries,
+} from '../../models/entry'
+import type { Database } from './database'
+import { appendEvents, readDayEvents } from './events'
+
+export const storeEvents = (
+    database: Database,
+    events: EntryEvent[],
+): Promise<MonthSummaries> =>
+    database.runTransaction(transaction => appendEvents(transaction, events))
+
+/** Without `category`, cancels the latest entry of any. Stores nothing when there is none. */
+export const cancelLatestEntry = (
+    database: Database,
+    dayDate: DayDate,
+    category?: CategoryId,
+): Promise<MonthSummaries> =>
+    database.runTransaction(async transaction => {
+        const dayEvents = await readDayEvents(transaction, dayDate)
+        const events = dayEvents.filter(
+            event => category === undefined || event.category === category,
+        )
+        return appendEvents(
+            transaction,
+            findUncancelledEntries(events, 1).map(createUndoEvent),
+        )
+    })

@@ -1,0 +1,27 @@
+import type { CategoryId } from '../../models/category'
+import { getMonth } from '../../models/day'
+import {
+    type DaySummary,
+    EMPTY_DAY_SUMMARY,
+    getDayTotal,
+    getEntryCount,
+    type MonthSummaries,
+} from '../../models/daySummary'
+import { selectShownDay } from '../calendar/slice'
+import type { RootState } from '../types'
+
+export const selectMonthSummaries = (state: RootState): MonthSummaries =>
+    state.summaries
+
+const selectShownDaySummary = (state: RootState): DaySummary => {
+    const dayDate = selectShownDay(state)
+    return state.summaries[getMonth(dayDate)]?.[dayDate] ?? EMPTY_DAY_SUMMARY
+}
+
+export const selectShownEntryCount = (
+    state: RootState,
+    category: CategoryId,
+): number => getEntryCount(selectShownDaySummary(state), category)
+
+export const selectShownDayTotal = (state: RootState): number =>
+    getDayTotal(selectShownDaySummary(state))

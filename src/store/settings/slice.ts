@@ -1,0 +1,17 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { DEFAULT_SETTINGS, type Settings } from '../../models/settings'
+
+export const settingsSlice = createSlice({
+    name: 'settings',
+    initialState: DEFAULT_SETTINGS,
+    reducers: {
+        settingsChanged: (_state, { payload }: PayloadAction<Settings>) =>
+            payload,
+    },
+    selectors: {
+        selectSettings: state => state,
+    },
+})
+
+export const { settingsChanged } = settingsSlice.actions
+export const { selectSettings } = settingsSlice.selectors
