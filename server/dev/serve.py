@@ -1,0 +1,35 @@
+"""Prepares the development database and serves the API on 127.0.0.1:$PORT."""
+
+import os
+import sys
+
+import django
+import psycopg
+import uvicorn
+from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
+from django.core.management import call_command
+
+from dev.database import create_database_if_missing
+
+
+def main() -> None:
+    os.environ["DJANGO_SETTINGS_MODULE"] = "config.settings.development"
+    try:
+        create_database_if_missing(settings.DATABASE_URL)
+    except (ImproperlyConfigured, psycopg.Error) as error:
+        reason = str(error).splitlines()[0]
+        sys.exit(f"Server not started: start PostgreSQL or set DATABASE_URL ({reason})")
+
+    django.setup()
+    call_command("migrate", verbosity=0)
+    uvicorn.run(
+        "config.asgi:application",
+        host="127.0.0.1",
+        port=int(os.environ.get("PORT", "8000")),
+        lifespan="off",
+    )
+
+
+if __name__ == "__main__":
+    main()
