@@ -1,9 +1,15 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="colorAccent">@color/app_primary</item>
+        <item name="colorPrimary">@color/app_primary</item>
+        <!-- AppCompat's default background can crash React Native's TextInput. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/app_background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
     </style>
 
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:statusBarColor">@color/app_background</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
 </resources>

@@ -1,0 +1,7 @@
+<resources>
+    <!-- Android 12 and later draw the launch screen themselves. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenAnimatedIcon">@drawable/launch_logo</item>
+        <item name="android:windowSplashScreenBackground">@color/app_background</item>
+    </style>
+</resources>
