@@ -1,4 +1,5 @@
 import { API_URL } from '@env'
+import React from 'react'
 import { AppRegistry } from 'react-native'
 import App from './App'
 import { name as appName } from './app.json'

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs'
-import type { ReactElement } from 'react'
+import React from 'react'
 import DatePicker from 'react-native-date-picker'
 import type { DatePickerProps } from '../../types/device'
 
@@ -8,12 +8,12 @@ import type { DatePickerProps } from '../../types/device'
  * noon and `maximumDate` to the end of its day to keep that day selectable.
  * Mount one at a time: each instance removes the others' Android listeners.
  */
-const NativeDatePicker = ({
+const NativeDatePicker: React.FC<DatePickerProps> = ({
     mode,
     date,
     maximumDate,
     ...modalProps
-}: DatePickerProps): ReactElement => (
+}) => (
     <DatePicker
         modal
         open
