@@ -6,3 +6,9 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 )
 require('react-native-reanimated').setUpTests()
+
+const { NOW } = require('./__tests__/test-data/records')
+
+beforeEach(() => {
+    jest.useFakeTimers({ now: new Date(NOW) })
+})

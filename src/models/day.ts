@@ -29,6 +29,10 @@ export const countDays = (firstDay: DayDate, lastDay: DayDate): number =>
 const isSameYear = (first: DayDate, second: DayDate): boolean =>
     first.slice(0, 4) === second.slice(0, 4)
 
+/** "8 Jan" */
+export const formatDayOfMonth = (dayDate: DayDate): string =>
+    dayjs(dayDate).format('D MMM')
+
 /** "8 Jan", with the year when it is not the year of `today`. */
 export const formatShortDay = (dayDate: DayDate, today: DayDate): string =>
     dayjs(dayDate).format(isSameYear(dayDate, today) ? 'D MMM' : 'D MMM YYYY')

@@ -19,9 +19,12 @@ export const startupSlice = createSlice({
     },
     selectors: {
         selectStartupStatus: state => state.status,
+        selectHasCounts: state =>
+            state.status === 'countsLoaded' || state.status === 'ready',
         selectIsReady: state => state.status === 'ready',
     },
 })
 
 export const { startupStatusChanged } = startupSlice.actions
-export const { selectIsReady, selectStartupStatus } = startupSlice.selectors
+export const { selectHasCounts, selectIsReady, selectStartupStatus } =
+    startupSlice.selectors

@@ -1,0 +1,65 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import noop from 'lodash/noop'
+import fanfareUrl from '../../assets/sounds/fanfare.wav'
+import tapUrl from '../../assets/sounds/tap.wav'
+import type { LifecycleService, LinkingService } from '../../src/types/device'
+import type { Services } from '../../src/types/services'
+import { AdjustableClock } from '../stand-ins/adjustableClock'
+import { FakeBilling } from '../stand-ins/fakeBilling'
+import { FakeConnectivity } from '../stand-ins/fakeConnectivity'
+import { FakeReminders } from '../stand-ins/fakeReminders'
+import BrowserDatePicker from './BrowserDatePicker'
+import { browserFiles } from './files'
+import { browserTransport } from './transport'
+import type { TokenStorage } from '../../src/types/network'
+
+const SOUND_URLS = { tap: tapUrl, fanfare: fanfareUrl }
+const TOKENS_KEY = 'tokens'
+
+const lifecycle: LifecycleService = {
+    onChange: listener => {
+        const reportVisibility = (): void => listener(!document.hidden)
+        document.addEventListener('visibilitychange', reportVisibility)
+        return () =>
+            document.removeEventListener('visibilitychange', reportVisibility)
+    },
+}
+
+const linking: LinkingService = {
+    openUrl: async url => {
+        window.open(url, '_blank', 'noopener')
+    },
+    openNotificationSettings: async () => {},
+    // /?open=luckpenny://links stands in for a launch by that URL.
+    getInitialUrl: async () =>
+        new URLSearchParams(window.location.search).get('open'),
+    onUrl: () => noop,
+}
+
+const tokenStorage: TokenStorage = {
+    readTokens: async () =>
+        JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null'),
+    writeTokens: async tokens =>
+        localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
+    clearTokens: async () => localStorage.removeItem(TOKENS_KEY),
+}
+
+export const createBrowserServices = (): Services => {
+    const clock = new AdjustableClock()
+    return {
+        billing: new FakeBilling(clock),
+        clipboard: { readText: () => navigator.clipboard.readText() },
+        clock,
+        connectivity: new FakeConnectivity(),
+        DatePicker: BrowserDatePicker,
+        files: browserFiles,
+        haptics: { triggerHaptic: noop },
+        lifecycle,
+        linking,
+        reminders: new FakeReminders(),
+        sounds: { playSound: name => new Audio(SOUND_URLS[name]).play() },
+        storage: createAsyncStorage('luckpenny'),
+        tokenStorage,
+        transport: browserTransport,
+    }
+}

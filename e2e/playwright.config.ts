@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test'
+import { execSync } from 'node:child_process'
+
+const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5174'
+const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`
+
+const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    execSync('command -v chromium', { encoding: 'utf8' }).trim()
+
+export default defineConfig({
+    outputDir: '../build/e2e',
+    reporter: 'list',
+    workers: 1,
+    // The first page load waits for Vite to optimise the dependencies.
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    use: {
+        actionTimeout: 30_000,
+        baseURL: PREVIEW_URL,
+        viewport: { width: 375, height: 667 },
+        locale: 'en-GB',
+        timezoneId: 'Europe/London',
+        launchOptions: { executablePath: chromiumPath },
+    },
+    webServer: {
+        command: `npm run dev:preview -- --mode e2e --port ${PREVIEW_PORT}`,
+        url: PREVIEW_URL,
+    },
+})

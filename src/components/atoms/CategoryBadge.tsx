@@ -1,0 +1,39 @@
+import React from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useTheme } from '../../hooks/useTheme'
+import type { CategoryId } from '../../models/category'
+import { RADIUS } from '../../theme/metrics'
+import CategoryGlyph from './CategoryGlyph'
+
+const BACKGROUND_ALPHA = '22'
+
+interface CategoryBadgeProps {
+    category: CategoryId | null
+}
+
+const CategoryBadge: React.FC<CategoryBadgeProps> = ({ category }) => {
+    const { categoryColors, colors } = useTheme()
+    const color = category ? categoryColors[category] : colors.secondaryText
+
+    return (
+        <View
+            style={[
+                styles.badge,
+                { backgroundColor: color + BACKGROUND_ALPHA },
+            ]}>
+            <CategoryGlyph category={category} color={color} />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    badge: {
+        width: 36,
+        height: 36,
+        borderRadius: RADIUS.control,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+})
+
+export default React.memo(CategoryBadge)

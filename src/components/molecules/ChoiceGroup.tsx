@@ -1,0 +1,36 @@
+import React from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Choice } from '../../models/choice'
+import ChoiceChip from '../atoms/ChoiceChip'
+
+interface ChoiceGroupProps<Value extends string> {
+    label: string
+    choices: Choice<Value>[]
+    value: Value | null
+    onChange: (value: Value) => void
+}
+
+const ChoiceGroup = <Value extends string>({
+    label,
+    choices,
+    value,
+    onChange,
+}: ChoiceGroupProps<Value>): React.ReactElement => (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+        {choices.map(choice => (
+            <ChoiceChip
+                key={choice.value}
+                label={choice.label}
+                category={choice.category}
+                isSelected={choice.value === value}
+                onPress={() => onChange(choice.value)}
+            />
+        ))}
+    </View>
+)
+
+const styles = StyleSheet.create({
+    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+})
+
+export default ChoiceGroup

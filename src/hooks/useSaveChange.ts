@@ -1,0 +1,26 @@
+import { useCallback } from 'react'
+import { useShowSnackbar } from '../context/snackbarContext'
+import type { AppThunk } from '../store/types'
+import { useAppDispatch } from './useAppStore'
+
+/** Resolves to whether the change was stored. */
+export type SaveChange = (thunk: AppThunk<Promise<unknown>>) => Promise<boolean>
+
+/** Dispatches a thunk that writes to storage, and tells the user when it fails. */
+export const useSaveChange = (): SaveChange => {
+    const dispatch = useAppDispatch()
+    const showSnackbar = useShowSnackbar()
+
+    return useCallback(
+        async thunk => {
+            try {
+                await dispatch(thunk)
+                return true
+            } catch {
+                showSnackbar({ text: 'Not saved. Is your phone out of space?' })
+                return false
+            }
+        },
+        [dispatch, showSnackbar],
+    )
+}
