@@ -1,3 +1,6 @@
+import isEqual from 'lodash/isEqual'
+import { EMPTY_LINK_QUEUE, type LinkQueue } from '../../models/linkQueue'
+import { DEFAULT_PLAN, type Plan } from '../../models/plan'
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings'
 import type { Database, Transaction } from './database'
 
@@ -10,6 +13,16 @@ export interface Document<T> {
 export const SETTINGS_DOCUMENT: Document<Settings> = {
     key: 'settings',
     defaults: DEFAULT_SETTINGS,
+}
+
+export const PLAN_DOCUMENT: Document<Plan> = {
+    key: 'plan',
+    defaults: DEFAULT_PLAN,
+}
+
+export const LINK_QUEUE_DOCUMENT: Document<LinkQueue> = {
+    key: 'linkQueue',
+    defaults: EMPTY_LINK_QUEUE,
 }
 
 export const readDocument = async <T>(
@@ -26,8 +39,11 @@ export const writeDocument = async <T>(
     document: Document<T>,
     changes: Partial<T>,
 ): Promise<T> => {
-    const value = { ...(await readDocument(transaction, document)), ...changes }
-    transaction.writeValue(document.key, value)
+    const storedValue = await readDocument(transaction, document)
+    const value = { ...storedValue, ...changes }
+    if (!isEqual(value, storedValue)) {
+        transaction.writeValue(document.key, value)
+    }
     return value
 }
 

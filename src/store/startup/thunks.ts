@@ -3,7 +3,12 @@ import {
     loadRecords,
     WIN_COLLECTION,
 } from '../../services/local/collections'
-import { loadDocument, SETTINGS_DOCUMENT } from '../../services/local/documents'
+import {
+    LINK_QUEUE_DOCUMENT,
+    loadDocument,
+    PLAN_DOCUMENT,
+    SETTINGS_DOCUMENT,
+} from '../../services/local/documents'
 import {
     openInstallation,
     UnsupportedFormatError,
@@ -11,38 +16,60 @@ import {
 import { loadMonthSummaries } from '../../services/local/summaries'
 import { recordsChanged } from '../actions'
 import { readClock } from '../calendar/thunks'
+import { linkQueueChanged } from '../linkQueue/slice'
+import { planChanged } from '../plan/slice'
 import { settingsChanged } from '../settings/slice'
 import type { AppThunk } from '../types'
 import { startupStatusChanged } from './slice'
 
-/** Fills the store from storage, with what Today needs first. Reads no events. */
-export const loadStoredData =
+const loadTodayData =
     (): AppThunk =>
     async (dispatch, _getState, { database }) => {
-        dispatch(startupStatusChanged('loading'))
-        try {
-            await openInstallation(database, dispatch(readClock()))
-            dispatch(
-                settingsChanged(
-                    await loadDocument(database, SETTINGS_DOCUMENT),
-                ),
-            )
-            const summaries = await loadMonthSummaries(database)
-            dispatch(recordsChanged({ summaries }))
-            dispatch(startupStatusChanged('countsLoaded'))
-
-            const links = await loadRecords(database, LINK_COLLECTION)
-            dispatch(recordsChanged({ links }))
-            const wins = await loadRecords(database, WIN_COLLECTION)
-            dispatch(recordsChanged({ wins }))
-            dispatch(startupStatusChanged('ready'))
-        } catch (error) {
-            dispatch(
-                startupStatusChanged(
-                    error instanceof UnsupportedFormatError
-                        ? 'unsupportedFormat'
-                        : 'readFailed',
-                ),
-            )
-        }
+        const installation = await openInstallation(
+            database,
+            dispatch(readClock()),
+        )
+        const plan = await loadDocument(database, PLAN_DOCUMENT)
+        dispatch(
+            planChanged({
+                ...plan,
+                trialStartedAt: installation.firstLaunchAt,
+            }),
+        )
+        dispatch(
+            settingsChanged(await loadDocument(database, SETTINGS_DOCUMENT)),
+        )
+        const summaries = await loadMonthSummaries(database)
+        dispatch(recordsChanged({ summaries }))
     }
+
+const loadLinksAndWins =
+    (): AppThunk =>
+    async (dispatch, _getState, { database }) => {
+        const links = await loadRecords(database, LINK_COLLECTION)
+        dispatch(recordsChanged({ links }))
+        dispatch(
+            linkQueueChanged(await loadDocument(database, LINK_QUEUE_DOCUMENT)),
+        )
+        const wins = await loadRecords(database, WIN_COLLECTION)
+        dispatch(recordsChanged({ wins }))
+    }
+
+/** Fills the store from storage, with what Today needs first. Reads no events. */
+export const loadStoredData = (): AppThunk => async dispatch => {
+    dispatch(startupStatusChanged('loading'))
+    try {
+        await dispatch(loadTodayData())
+        dispatch(startupStatusChanged('countsLoaded'))
+        await dispatch(loadLinksAndWins())
+        dispatch(startupStatusChanged('ready'))
+    } catch (error) {
+        dispatch(
+            startupStatusChanged(
+                error instanceof UnsupportedFormatError
+                    ? 'unsupportedFormat'
+                    : 'readFailed',
+            ),
+        )
+    }
+}
