@@ -23,12 +23,11 @@ def main() -> None:
 
     django.setup()
     call_command("migrate", verbosity=0)
-    uvicorn.run(
-        "config.asgi:application",
-        host="127.0.0.1",
-        port=int(os.environ.get("PORT", "8000")),
-        lifespan="off",
-    )
+    # Models can be imported only after django.setup.
+    from dev.demo_account import create_demo_account
+
+    create_demo_account()
+    uvicorn.run("config.asgi:application", host="127.0.0.1", port=settings.PORT, lifespan="off")
 
 
 if __name__ == "__main__":

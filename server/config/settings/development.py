@@ -10,3 +10,21 @@ ALLOWED_HOSTS = ["localhost", "127.0.0.1", "10.0.2.2"]
 
 DATABASE_URL = env.str("DATABASE_URL", default="postgres:///luckpenny")
 DATABASES = {"default": build_database_settings(DATABASE_URL)}
+
+# End-to-end tests register many accounts from one address.
+THROTTLE_RATES = dict.fromkeys(THROTTLE_RATES, "1000/second")
+
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+CELERY_BROKER_URL = "memory://"
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
+
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+DEFAULT_FROM_EMAIL = "Luckpenny <hello@luckpenny.test>"
+
+MEDIA_ROOT = BASE_DIR / "media"
+
+PORT = env.int("PORT", default=8000)
+PUBLIC_URL = f"http://127.0.0.1:{PORT}"
+OPERATOR = {"name": "Luckpenny Development", "email": "hello@luckpenny.test", "retention_days": 30}

@@ -1,8 +1,11 @@
 """Turns environment variables into settings values."""
 
+import os
 from typing import Any
+from urllib.parse import urlsplit
 
 import environ
+from botocore.config import Config
 from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
@@ -10,10 +13,17 @@ env = environ.Env()
 
 def get_required_variable(name: str) -> str:
     # env.str would treat a secret that starts with "$" as a reference to another variable.
-    value: str = env.ENVIRON.get(name, "").strip()
+    value = os.environ.get(name, "").strip()
     if not value:
         raise ImproperlyConfigured(f"The {name} environment variable is missing or empty.")
     return value
+
+
+def get_required_url(name: str, schemes: list[str]) -> str:
+    url = get_required_variable(name)
+    if urlsplit(url).scheme not in schemes:
+        raise ImproperlyConfigured(f"The scheme of {name} must be {' or '.join(schemes)}.")
+    return url
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
@@ -28,3 +38,28 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
         "timeout": 5,
     }
     return database
+
+
+def build_storage_settings() -> dict[str, Any]:
+    """An S3-compatible bucket if S3_BUCKET is set, or else the directory STORAGE_DIRECTORY."""
+    if not os.environ.get("S3_BUCKET"):
+        return {
+            "BACKEND": "django.core.files.storage.FileSystemStorage",
+            "OPTIONS": {
+                "location": get_required_variable("STORAGE_DIRECTORY"),
+                "file_permissions_mode": 0o600,
+            },
+        }
+    return {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": get_required_variable("S3_BUCKET"),
+            "endpoint_url": get_required_url("S3_ENDPOINT_URL", ["https", "http"]),
+            "region_name": os.environ.get("S3_REGION"),
+            "access_key": get_required_variable("S3_ACCESS_KEY_ID"),
+            "secret_key": get_required_variable("S3_SECRET_ACCESS_KEY"),
+            "client_config": Config(connect_timeout=2, read_timeout=5, retries={"max_attempts": 1}),
+            # Bytes. By default a download is held in memory in full.
+            "max_memory_size": 1024 * 1024,
+        },
+    }

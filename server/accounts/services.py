@@ -1,0 +1,67 @@
+import logging
+
+from django.contrib.auth import authenticate
+from django.db import IntegrityError, transaction
+
+from accounts.attempts import Action, count_attempt, get_email_limit
+from accounts.models import User
+from accounts.tasks import send_notice_mail, send_password_reset_mail
+from core.errors import ApiError, ErrorCode
+from core.tasks import queue_task
+from exports.services import delete_export
+from sync.models import SyncState
+from sync.state import lock_sync_state
+
+logger = logging.getLogger(__name__)
+
+
+def register_user(email: str, password: str, client_address: str) -> User:
+    count_attempt(Action.REGISTRATION, email, client_address)
+    try:
+        return create_account(email, password)
+    except IntegrityError:
+        raise ApiError(ErrorCode.EMAIL_TAKEN, "An account with this email exists.") from None
+
+
+@transaction.atomic
+def create_account(email: str, password: str) -> User:
+    user = User.objects.create_user(email, password)
+    SyncState.objects.create(user=user)
+    return user
+
+
+def authenticate_user(email: str, password: str, client_address: str) -> User:
+    count_attempt(Action.SIGN_IN, email, client_address)
+    user = authenticate(username=email, password=password)
+    if user is None:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "No account has this email and password.")
+    return user
+
+
+def request_password_reset(email: str, client_address: str) -> None:
+    count_attempt(Action.PASSWORD_RESET, email, client_address)
+    # The task looks the account up, so the response time does not show whether it exists.
+    queue_task(send_password_reset_mail, email)
+
+
+def complete_password_reset(user: User) -> None:
+    """Runs after the new password is saved, which itself revokes every token."""
+    # Someone who forgot a password has often used up the sign-in attempts on it.
+    get_email_limit(Action.SIGN_IN, user.email).reset_count()
+    queue_notice_mail("password_changed", user.email)
+
+
+def delete_account(user: User) -> None:
+    user_id = user.id
+    with transaction.atomic():
+        # Waits for a push in progress, whose rows the cascade would otherwise miss.
+        lock_sync_state(user)
+        delete_export(user)
+        user.delete()
+    logger.info("Deleted account: user_id=%s", user_id)
+    queue_notice_mail("account_deleted", user.email)
+
+
+def queue_notice_mail(template_name: str, email: str) -> None:
+    """Logs a broker failure instead of raising it, because the change is already committed."""
+    transaction.on_commit(lambda: send_notice_mail.delay(template_name, email), robust=True)
