@@ -3,7 +3,7 @@
 from .base import *
 from .environment import build_database_settings, env
 
-DEBUG = True
+# DEBUG stays off, so that the app gets the same JSON errors as in production.
 SECRET_KEY = "django-insecure-luckpenny-development-only"
 # 10.0.2.2 is the host machine's loopback address as an Android emulator sees it.
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", "10.0.2.2"]

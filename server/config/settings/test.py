@@ -3,6 +3,6 @@
 from . import api
 from .development import *
 
-DEBUG = False
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 THROTTLE_RATES = api.THROTTLE_RATES
+REST_FRAMEWORK["TEST_REQUEST_DEFAULT_FORMAT"] = "json"
