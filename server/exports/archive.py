@@ -35,12 +35,12 @@ def write_archive(user: User, output: IO[bytes], report_progress: Callable[[int]
     def read_records(serializer: RecordSerializer) -> Iterator[dict[str, Any]]:
         nonlocal written_count
         records = serializer.model.objects.filter(user=user).order_by("sequence_number")
-        for row in records.values().iterator():
+        for record in serializer.serialize_rows(serializer.select_rows(records).iterator()):
             if written_count % RECORDS_PER_PROGRESS_REPORT == 0:
                 # A push during the export can take written_count past total_count.
                 report_progress(100 * written_count // max(total_count, written_count + 1))
             written_count += 1
-            yield serializer.to_representation(row)
+            yield record
 
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:
         account_details = AccountDetailsSerializer(get_sync_state(user)).data

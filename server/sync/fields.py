@@ -54,4 +54,4 @@ class RecordListField(serializers.ListField):
             return RejectedRecord(item["id"], message)
 
     def to_representation(self, data: Any) -> list[dict[str, Any]]:
-        return list(self.child.serialize_records(data))
+        return list(self.child.serialize_rows(self.child.select_rows(data)))

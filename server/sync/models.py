@@ -34,10 +34,8 @@ class SyncedRecord(models.Model):
         abstract = True
         constraints: ClassVar[list[models.BaseConstraint]] = [
             models.UniqueConstraint(fields=["user", "record_id"], name="%(class)s_unique_id"),
-            models.UniqueConstraint(
-                fields=["user", "sequence_number"], name="%(class)s_unique_sequence_number"
-            ),
         ]
+        indexes = [models.Index(fields=["user", "sequence_number"], name="%(class)s_sequence")]
 
 
 class EntryEvent(SyncedRecord):

@@ -39,18 +39,24 @@ def write_records(state: SyncState, records: list[SyncedRecord]) -> None:
 
 
 def insert_new_events(state: SyncState, events: list[EntryEvent]) -> None:
-    events_by_id = {event.record_id: event for event in events}
-    stored_events = EntryEvent.objects.filter(user_id=state.pk, record_id__in=events_by_id)
-    stored_ids = set(stored_events.values_list("record_id", flat=True))
-    new_events = [event for event in events_by_id.values() if event.record_id not in stored_ids]
-    if not new_events:
-        return
+    """Leaves duplicates to the unique index, then reads back which rows were inserted.
 
-    state.event_count += len(new_events)
-    state.event_delta_sum += sum(event.delta for event in new_events)
+    Looking the ids up first would make a first backup quadratic: for a user who is not yet in its
+    statistics, PostgreSQL answers `record_id IN (...)` by scanning all of that user's events.
+    """
+    previous_sequence_number = state.last_sequence_number
+    assign_sequence_numbers(state, events)
+    EntryEvent.objects.bulk_create(events, ignore_conflicts=True)
+    deltas_by_sequence_number = dict(
+        EntryEvent.objects.filter(user_id=state.pk, sequence_number__gt=previous_sequence_number)
+        .order_by("sequence_number")
+        .values_list("sequence_number", "delta")
+    )
+
+    state.last_sequence_number = max(deltas_by_sequence_number, default=previous_sequence_number)
+    state.event_count += len(deltas_by_sequence_number)
+    state.event_delta_sum += sum(deltas_by_sequence_number.values())
     check_quota(EntryEvent, state.event_count)
-    assign_sequence_numbers(state, new_events)
-    EntryEvent.objects.bulk_create(new_events)
 
 
 def upsert_newer_versions(state: SyncState, model: type[Editable], records: list[Editable]) -> None:

@@ -1,6 +1,6 @@
 """The three record types. Lengths count code points, and no rule is stricter than the app's."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from typing import Any
 
 from django.core.validators import RegexValidator
@@ -29,8 +29,17 @@ class RecordSerializer(serializers.Serializer[Any]):
 
     id = serializers.UUIDField(source="record_id")
 
-    def serialize_records(self, records: QuerySet[Any]) -> Iterator[dict[str, Any]]:
-        return map(self.to_representation, records.values())
+    def select_rows(self, records: QuerySet[Any]) -> "QuerySet[Any, tuple[Any, ...]]":
+        return records.values_list(*(str(field.source) for field in self.fields.values()))
+
+    def serialize_rows(self, rows: Iterable[tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
+        """Like `to_representation` for the result of `select_rows`, without model instances."""
+        named_fields = list(self.fields.items())
+        for row in rows:
+            yield {
+                name: None if value is None else field.to_representation(value)
+                for (name, field), value in zip(named_fields, row, strict=True)
+            }
 
 
 class EntryEventSerializer(RecordSerializer):

@@ -95,13 +95,11 @@ class Migration(migrations.Migration):
             ],
             options={
                 "abstract": False,
+                "indexes": [
+                    models.Index(fields=["user", "sequence_number"], name="complink_sequence")
+                ],
                 "constraints": [
-                    models.UniqueConstraint(
-                        fields=("user", "record_id"), name="complink_unique_id"
-                    ),
-                    models.UniqueConstraint(
-                        fields=("user", "sequence_number"), name="complink_unique_sequence_number"
-                    ),
+                    models.UniqueConstraint(fields=("user", "record_id"), name="complink_unique_id")
                 ],
             },
         ),
@@ -150,12 +148,12 @@ class Migration(migrations.Migration):
             ],
             options={
                 "abstract": False,
+                "indexes": [
+                    models.Index(fields=["user", "sequence_number"], name="entryevent_sequence")
+                ],
                 "constraints": [
                     models.UniqueConstraint(
                         fields=("user", "record_id"), name="entryevent_unique_id"
-                    ),
-                    models.UniqueConstraint(
-                        fields=("user", "sequence_number"), name="entryevent_unique_sequence_number"
                     ),
                     models.CheckConstraint(
                         condition=models.Q(("delta__in", [1, -1])), name="entryevent_valid_delta"
@@ -239,11 +237,9 @@ class Migration(migrations.Migration):
             ],
             options={
                 "abstract": False,
+                "indexes": [models.Index(fields=["user", "sequence_number"], name="win_sequence")],
                 "constraints": [
-                    models.UniqueConstraint(fields=("user", "record_id"), name="win_unique_id"),
-                    models.UniqueConstraint(
-                        fields=("user", "sequence_number"), name="win_unique_sequence_number"
-                    ),
+                    models.UniqueConstraint(fields=("user", "record_id"), name="win_unique_id")
                 ],
             },
         ),
