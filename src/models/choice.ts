@@ -1,4 +1,5 @@
 import { CATEGORY_IDS, type CategoryId, getCategoryLabel } from './category'
+import { RECURRENCE_LABELS } from './link'
 
 /** One option of a group in which the user selects one. */
 export interface Choice<Value extends string> {
@@ -23,3 +24,5 @@ export const CATEGORY_CHOICES: Choice<CategoryId>[] = CATEGORY_IDS.map(
         category,
     }),
 )
+
+export const RECURRENCE_CHOICES = createChoices(RECURRENCE_LABELS)

@@ -7,6 +7,8 @@ import type { SyncedRecord } from './record'
 // Part of the stored format: every phone must derive the same undo id.
 const UNDO_ID_NAMESPACE = '6f1d3c0e-8b5a-4e27-9c41-2a7d90b3e5f8'
 
+const MAX_TYPED_COUNT = 999
+
 /** Events are only appended. An undo is a second event with a delta of -1. */
 export interface EntryEvent extends SyncedRecord {
     dayDate: DayDate
@@ -59,3 +61,9 @@ export const findUncancelledEntries = (
     }
     return entries
 }
+
+/** Returns the message for the user, or undefined for a valid count. */
+export const validateTypedCount = (text: string): string | undefined =>
+    /^\d+$/.test(text.trim()) && Number(text) <= MAX_TYPED_COUNT
+        ? undefined
+        : `Enter a whole number from 0 to ${MAX_TYPED_COUNT}.`

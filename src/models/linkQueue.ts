@@ -47,3 +47,10 @@ export const popStep = (queue: LinkQueue, step: LinkStep): LinkQueue => ({
     },
     undoSteps: queue.undoSteps.slice(0, -1),
 })
+
+/** "18 entered, 2 skipped". Omits outcomes other than entered that did not occur. */
+export const formatOutcomeCounts = ({ outcomeCounts }: LinkQueue): string =>
+    Object.entries(outcomeCounts)
+        .filter(([outcome, count]) => outcome === 'entered' || count > 0)
+        .map(([outcome, count]) => `${count} ${outcome}`)
+        .join(', ')

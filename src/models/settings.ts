@@ -5,10 +5,13 @@ export interface Settings {
     soundOn: boolean
     confettiOn: boolean
     reminderTime: TimeOfDay | null
+    /** The last request for notification permission was refused. */
+    isReminderDenied: boolean
 }
 
 export const DEFAULT_SETTINGS: Settings = {
     soundOn: true,
     confettiOn: true,
     reminderTime: null,
+    isReminderDenied: false,
 }

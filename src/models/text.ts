@@ -1,3 +1,9 @@
+/** The state of a win or link, in the user's words. */
+export interface StatusText {
+    text: string
+    isUrgent: boolean
+}
+
 // Group 1 is a valid surrogate pair, which is kept.
 const NUL_OR_SURROGATE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g
 
@@ -7,6 +13,15 @@ export const sanitizeText = (text: string): string =>
 
 /** The unit of every length limit, here and on the server. */
 export const countCodePoints = (text: string): number => [...text].length
+
+/** Ends with an ellipsis when `text` has more than `maxLength` code points. */
+export const truncateText = (text: string, maxLength: number): string =>
+    countCodePoints(text) > maxLength
+        ? `${[...text]
+              .slice(0, maxLength - 1)
+              .join('')
+              .trimEnd()}…`
+        : text
 
 /** Returns the message for the user, or undefined when `text` fits. */
 export const validateLength = (
@@ -29,3 +44,6 @@ export const formatCount = (
     singular: string,
     plural: string = `${singular}s`,
 ): string => `${formatInteger(count)} ${count === 1 ? singular : plural}`
+
+export const formatEntryCount = (count: number): string =>
+    formatCount(count, 'entry', 'entries')

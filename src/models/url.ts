@@ -1,3 +1,4 @@
+import trimEnd from 'lodash/trimEnd'
 import isURL from 'validator/lib/isURL'
 import type { CategoryId } from './category'
 import { countCodePoints, sanitizeText } from './text'
@@ -9,6 +10,8 @@ const HTTP_PREFIX = /^https?:\/\//i
 const SCHEME_PREFIX = /^[a-z][a-z\d+.-]*:(?!\d)/i
 // React Native's URL class is incomplete, so the parts are matched here.
 const URL_PARTS = /^(?:https?:\/\/)?(?:www\.)?([^/?#]*)([^?#]*)\??([^#]*)(.*)/i
+const URL_IN_TEXT = /(^|[^\w@./])((?:https?:\/\/|www\.)[^\s<>"“”]+)/gi
+const TRAILING_PUNCTUATION = ".,;:!?'’]…"
 const TRACKING_PARAMETER =
     /^(utm_\w+|fbclid|gclid|dclid|msclkid|ttclid|twclid|igsh|igshid|mibextid|mc_cid|mc_eid|ref_src|_ga|_gl)(=|$)/i
 
@@ -27,11 +30,13 @@ const SHARE_PARAMETERS: Partial<Record<CategoryId, RegExp>> = {
     youtube: /^(si|feature)=/,
 }
 
-/** True for the only URLs that the app stores or opens. */
-export const isHttpUrl = (url: string): boolean =>
+/** The app stores and opens no other URLs. */
+export const hasHttpScheme = (url: string): boolean => HTTP_PREFIX.test(url)
+
+const isHttpUrl = (url: string): boolean =>
     countCodePoints(url) <= MAX_URL_LENGTH &&
     // isURL alone accepts "https:example.com".
-    HTTP_PREFIX.test(url) &&
+    hasHttpScheme(url) &&
     // isURL mutates its options, so each call has its own object.
     isURL(url, {
         protocols: ['http', 'https'],
@@ -40,15 +45,46 @@ export const isHttpUrl = (url: string): boolean =>
         allow_underscores: true,
     })
 
-/** Adds https:// when `text` has no scheme. Returns null unless the result is an http(s) URL. */
+/** Also puts the scheme in lower case, because Android matches it exactly. */
+export const addMissingScheme = (text: string): string => {
+    const url = sanitizeText(text)
+    return SCHEME_PREFIX.test(url)
+        ? url.replace(SCHEME_PREFIX, scheme => scheme.toLowerCase())
+        : `https://${url}`
+}
+
+/** Reads a typed address. Returns null unless it is an http(s) URL. */
 export const parseHttpUrl = (text: string): string | null => {
-    const trimmedText = sanitizeText(text)
-    // Android matches a scheme case-sensitively when it looks for a browser.
-    const url = SCHEME_PREFIX.test(trimmedText)
-        ? trimmedText.replace(SCHEME_PREFIX, scheme => scheme.toLowerCase())
-        : `https://${trimmedText}`
+    const url = addMissingScheme(text)
     return isHttpUrl(url) ? url : null
 }
+
+export interface UrlMatch {
+    url: string
+    /** Where the URL starts in the text. */
+    index: number
+}
+
+/** Removes the punctuation of the surrounding sentence, but keeps a URL's own brackets. */
+const trimPunctuation = (candidate: string): string =>
+    trimEnd(
+        candidate,
+        candidate.includes('(')
+            ? TRAILING_PUNCTUATION
+            : `${TRAILING_PUNCTUATION})`,
+    )
+
+/** Finds the URLs in prose that start with http://, https:// or www. */
+export const findUrls = (text: string): UrlMatch[] =>
+    [...text.matchAll(URL_IN_TEXT)].flatMap(match => {
+        const [, prefix, candidate] = match
+        const url = parseHttpUrl(trimPunctuation(candidate))
+        return url === null ? [] : { url, index: match.index + prefix.length }
+    })
+
+/** Reads copied or shared text: an address alone, or prose that contains one. */
+export const findFirstUrl = (text: string): string | null =>
+    parseHttpUrl(text) ?? findUrls(text).at(0)?.url ?? null
 
 interface UrlParts {
     host: string

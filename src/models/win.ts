@@ -1,12 +1,16 @@
 import { v4 as createRandomUuid } from 'uuid'
 import type { CategoryId } from './category'
-import type { DayDate, Instant } from './day'
+import { addDays, type DayDate, type Instant } from './day'
 import type { EditableRecord } from './record'
+import type { StatusText } from './text'
 
 export const MAX_ITEM_LENGTH = 120
 export const MAX_PROMOTER_LENGTH = 80
 export const MAX_NOTES_LENGTH = 500
 export const MAX_VALUE_PENCE = 100_000_000
+
+/** The usual limit for sending a prize in the UK advertising code. */
+const MAX_DELIVERY_DAYS = 30
 
 export const NOTIFICATION_METHOD_LABELS = {
     email: 'Email',
@@ -65,3 +69,25 @@ export const getPrizePence = (win: WinFields): number =>
 
 export const sumPrizePence = (wins: WinFields[]): number =>
     wins.reduce((total, win) => total + getPrizePence(win), 0)
+
+/** Null when delivery is not tracked. */
+export const describeDelivery = (
+    { dayDate, deliveryStatus }: WinFields,
+    today: DayDate,
+): StatusText | null => {
+    if (
+        deliveryStatus === 'pending' &&
+        today > addDays(dayDate, MAX_DELIVERY_DAYS)
+    ) {
+        return {
+            text: `Waiting over ${MAX_DELIVERY_DAYS} days`,
+            isUrgent: true,
+        }
+    }
+    return (
+        deliveryStatus && {
+            text: DELIVERY_STATUS_LABELS[deliveryStatus],
+            isUrgent: false,
+        }
+    )
+}

@@ -1,7 +1,9 @@
 import type { CategoryId } from './category'
 import type { DayDate } from './day'
+import type { CompLink } from './link'
 import { formatDecimalPounds, formatPounds, parsePence } from './money'
-import { sanitizeText, validateLength } from './text'
+import { sanitizeText, truncateText, validateLength } from './text'
+import { getHost, suggestCategory } from './url'
 import {
     type DeliveryStatus,
     MAX_ITEM_LENGTH,
@@ -32,6 +34,20 @@ export const createWinFormValues = (dayDate: DayDate): WinFormValues => ({
     dayDate,
     notes: '',
     deliveryStatus: 'pending',
+})
+
+export const prefillWinFormValues = (
+    link: CompLink,
+    today: DayDate,
+): WinFormValues => ({
+    ...createWinFormValues(today),
+    item: link.title,
+    // A social network's host does not name the promoter.
+    promoter:
+        suggestCategory(link.url) === 'website'
+            ? truncateText(getHost(link.url), MAX_PROMOTER_LENGTH)
+            : '',
+    category: link.category,
 })
 
 export const toWinFormValues = (win: WinFields): WinFormValues => ({

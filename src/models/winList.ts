@@ -1,6 +1,10 @@
 import groupBy from 'lodash/groupBy'
+import uniqBy from 'lodash/uniqBy'
 import { getMonth, type Month } from './day'
+import { filterByQuery } from './search'
 import type { Win } from './win'
+
+const MAX_SUGGESTION_COUNT = 3
 
 export interface WinSection {
     key: Month
@@ -12,3 +16,29 @@ export const groupWinsByMonth = (wins: Win[]): WinSection[] =>
     Object.entries(groupBy(wins, win => getMonth(win.dayDate))).map(
         ([key, data]) => ({ key, data }),
     )
+
+export const searchWins = (wins: Win[], query: string): Win[] =>
+    filterByQuery(
+        wins,
+        query,
+        win => `${win.item} ${win.promoter ?? ''} ${win.notes ?? ''}`,
+    )
+
+/** Each promoter once, ignoring letter case, in the order of `wins`. */
+export const listPromoters = (wins: Win[]): string[] =>
+    uniqBy(
+        wins.flatMap(win => win.promoter ?? []),
+        promoter => promoter.toLowerCase(),
+    )
+
+export const suggestPromoters = (
+    promoters: string[],
+    typedText: string,
+): string[] => {
+    if (typedText.trim() === '') {
+        return []
+    }
+    return filterByQuery(promoters, typedText, promoter => promoter)
+        .filter(promoter => promoter !== typedText)
+        .slice(0, MAX_SUGGESTION_COUNT)
+}

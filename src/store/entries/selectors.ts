@@ -1,3 +1,4 @@
+import some from 'lodash/some'
 import type { CategoryId } from '../../models/category'
 import { getMonth } from '../../models/day'
 import {
@@ -25,3 +26,8 @@ export const selectShownEntryCount = (
 
 export const selectShownDayTotal = (state: RootState): number =>
     getDayTotal(selectShownDaySummary(state))
+
+export const selectHasEntries = (state: RootState): boolean =>
+    some(state.summaries, monthSummary =>
+        some(monthSummary, summary => getDayTotal(summary) > 0),
+    )

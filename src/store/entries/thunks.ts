@@ -1,6 +1,10 @@
 import type { CategoryId } from '../../models/category'
 import { createEntryEvent } from '../../models/entry'
-import { cancelLatestEntry, storeEvents } from '../../services/local/entries'
+import {
+    cancelLatestEntry,
+    storeEntryCount,
+    storeEvents,
+} from '../../services/local/entries'
 import { recordsChanged } from '../actions'
 import { selectShownDay } from '../calendar/slice'
 import { readClock } from '../calendar/thunks'
@@ -34,5 +38,18 @@ export const undoEntry =
     async (dispatch, getState, { database }) => {
         const dayDate = selectShownDay(getState())
         const summaries = await cancelLatestEntry(database, dayDate, category)
+        dispatch(recordsChanged({ summaries }))
+    }
+
+export const setEntryCount =
+    (category: CategoryId, count: number): AppThunk =>
+    async (dispatch, getState, { clock, database }) => {
+        const dayDate = selectShownDay(getState())
+        const summaries = await storeEntryCount(
+            database,
+            { dayDate, category },
+            count,
+            clock.getNow(),
+        )
         dispatch(recordsChanged({ summaries }))
     }

@@ -1,0 +1,90 @@
+import { CATEGORY_IDS, getCategoryLabel } from './category'
+import { addDays } from './day'
+import { EMPTY_DAY_SUMMARY, getDayTotal, getEntryCount } from './daySummary'
+import { formatDecimalPounds } from './money'
+import { sortByKey } from './sort'
+import type { Stats } from './stats'
+import {
+    DELIVERY_STATUS_LABELS,
+    NOTIFICATION_METHOD_LABELS,
+    type Win,
+} from './win'
+
+type Row = (string | number | null)[]
+
+/** The single cell of the row that starts each section after the entries. */
+export const SECTION_TITLES = { wins: 'Wins', totals: 'Totals' }
+
+/** The heading of each column of the wins section, in order. */
+export const WIN_HEADINGS = {
+    dayDate: 'Date',
+    item: 'Prize',
+    valuePence: 'Value (£)',
+    promoter: 'Promoter',
+    category: 'Category',
+    notifiedBy: 'Notified by',
+    deliveryStatus: 'Status',
+    notes: 'Notes',
+    imported: 'Imported',
+    createdAt: 'Recorded at',
+    id: 'Luckpenny ID',
+}
+
+/**
+ * Text that a spreadsheet could run as a formula. An export puts one apostrophe
+ * before it. Leading apostrophes match too, so that an import can remove exactly one.
+ */
+export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/
+
+const createDayRows = ({ activeRange, loggedDays }: Stats): Row[] => {
+    if (activeRange === null) {
+        return []
+    }
+    const summariesByDay = new Map(
+        loggedDays.map(day => [day.dayDate, day.summary]),
+    )
+    const rows: Row[] = []
+    for (
+        let dayDate = activeRange.firstDay;
+        dayDate <= activeRange.lastDay;
+        dayDate = addDays(dayDate, 1)
+    ) {
+        const summary = summariesByDay.get(dayDate) ?? EMPTY_DAY_SUMMARY
+        const counts = CATEGORY_IDS.map(category =>
+            getEntryCount(summary, category),
+        )
+        rows.push([dayDate, ...counts, getDayTotal(summary)])
+    }
+    return rows
+}
+
+const createWinRow = (win: Win): Row => [
+    win.dayDate,
+    win.item,
+    win.valuePence === null ? null : formatDecimalPounds(win.valuePence),
+    win.promoter,
+    win.category && getCategoryLabel(win.category),
+    NOTIFICATION_METHOD_LABELS[win.notifiedBy],
+    win.deliveryStatus && DELIVERY_STATUS_LABELS[win.deliveryStatus],
+    win.notes,
+    win.imported ? 'Yes' : 'No',
+    win.createdAt,
+    win.id,
+]
+
+/** One row a day from the first logged day, then the wins, then the totals. */
+export const createExportRows = (stats: Stats): Row[] => [
+    ['Date', ...CATEGORY_IDS.map(getCategoryLabel), 'Total'],
+    ...createDayRows(stats),
+    [],
+    [SECTION_TITLES.wins],
+    Object.values(WIN_HEADINGS),
+    ...sortByKey(stats.wins, win => win.dayDate + win.createdAt).map(
+        createWinRow,
+    ),
+    [],
+    [SECTION_TITLES.totals],
+    ['Total entries', stats.entryCount],
+    ['Total wins', stats.winCount],
+    ['Total prize value (£)', formatDecimalPounds(stats.prizePence)],
+]

@@ -1,0 +1,68 @@
+import type { DayDate } from './day'
+import { type LinkFields, MAX_TITLE_LENGTH } from './link'
+import { sanitizeText, truncateText, validateLength } from './text'
+import {
+    addMissingScheme,
+    findFirstUrl,
+    MAX_URL_LENGTH,
+    parseHttpUrl,
+    suggestCategory,
+} from './url'
+
+/** `sharedText` and `sharedTitle` come from another app, and can be anything. */
+export const createLinkFormValues = (
+    today: DayDate,
+    sharedText: string = '',
+    sharedTitle: string = '',
+): LinkFields => {
+    const url =
+        findFirstUrl(sharedText) ?? truncateText(sharedText, MAX_URL_LENGTH)
+    return {
+        title: truncateText(sanitizeText(sharedTitle), MAX_TITLE_LENGTH),
+        url,
+        category: suggestCategory(url),
+        recurrence: 'daily',
+        startDate: today,
+        closingDate: null,
+        archived: false,
+    }
+}
+
+/** Keeps only the editable fields, as they are stored. */
+export const toLinkFields = (values: LinkFields): LinkFields => ({
+    title: sanitizeText(values.title),
+    url: addMissingScheme(values.url),
+    category: values.category,
+    recurrence: values.recurrence,
+    startDate: values.startDate,
+    closingDate: values.closingDate,
+    archived: values.archived,
+})
+
+// Each validator returns the message for the user, or undefined for a valid value.
+
+export const validateTitle = (title: string): string | undefined =>
+    sanitizeText(title) === ''
+        ? 'Give this comp a title.'
+        : validateLength(title, MAX_TITLE_LENGTH)
+
+export const validateUrl = (url: string): string | undefined => {
+    if (parseHttpUrl(url) !== null) {
+        return undefined
+    }
+    return (
+        validateLength(addMissingScheme(url), MAX_URL_LENGTH) ??
+        'Enter a web address, like www.example.com/win.'
+    )
+}
+
+/** A stored closing date stays valid: "Closed" on a link's first day sets it to the day before. */
+export const validateClosingDate = (
+    { startDate, closingDate }: LinkFields,
+    storedLink: LinkFields | undefined,
+): string | undefined =>
+    closingDate !== null &&
+    closingDate < startDate &&
+    closingDate !== storedLink?.closingDate
+        ? 'Choose a day on or after the start date.'
+        : undefined
