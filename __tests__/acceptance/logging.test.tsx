@@ -22,6 +22,22 @@ describe('a fresh install', () => {
         expect(counts).toEqual(Array(12).fill(0))
     })
 
+    it('has 14 days of trial left', () => {
+        expect(screen.getByText('Free trial: 14 days left')).toBeVisible()
+    })
+
+    it('has no links', async () => {
+        await openTab('Links')
+
+        expect(screen.getByText('No links yet')).toBeVisible()
+    })
+
+    it('has no stats', async () => {
+        await openTab('Stats')
+
+        expect(screen.getByText('Log an entry to see stats.')).toBeVisible()
+    })
+
     it('has no wins', async () => {
         await openTab('Wins')
 
@@ -97,6 +113,14 @@ describe('two taps on Website with yesterday picked', () => {
     it('shows 2 for yesterday', () => {
         expect(screen.getByText('Yesterday, 7 Jan')).toBeVisible()
         expect(getTileCount('website')).toHaveTextContent('2')
+    })
+
+    it('counts both in the last 7 days', async () => {
+        await openTab('Stats')
+
+        expect(screen.getByLabelText('Entries')).toHaveAccessibilityValue({
+            text: '2',
+        })
     })
 
     it('leaves today at 0', async () => {

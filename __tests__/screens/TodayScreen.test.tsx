@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import {
     advanceTime,
+    fillField,
     flushUpdates,
     getButton,
     launchApp,
@@ -16,7 +17,7 @@ import {
     pickDay,
     tapTile,
 } from '../support/today'
-import { entryEventFactory, YESTERDAY } from '../test-data/records'
+import { entryEventFactory, linkFactory, YESTERDAY } from '../test-data/records'
 
 describe('50 taps without a pause', () => {
     let services
@@ -180,7 +181,9 @@ describe('the shown day', () => {
 describe('3 entries at 23:50, and a tap after resuming at 07:00', () => {
     beforeEach(async () => {
         jest.setSystemTime(new Date('2027-01-07T23:50'))
-        const services = await launchApp()
+        const services = await launchApp({
+            links: [linkFactory.build({ startDate: YESTERDAY })],
+        })
         await tapTile('Instagram', 3)
         await resumeAppAt(services, '2027-01-08T07:00')
         await tapTile('Instagram')
@@ -190,9 +193,51 @@ describe('3 entries at 23:50, and a tap after resuming at 07:00', () => {
         expect(getDayTotal()).toHaveTextContent('1')
     })
 
+    it('recomputes the links banner', () => {
+        expect(getButton('1 link overdue')).toBeVisible()
+    })
+
     it('shows 3 for yesterday', async () => {
         await pressButton('Previous day')
 
         expect(getDayTotal()).toHaveTextContent('3')
+    })
+})
+
+describe('Set count on a tile at 3', () => {
+    let services
+
+    const setCount = async (text: string) => {
+        await fillField('Postal entries', text)
+        await pressButton('Save')
+    }
+
+    beforeEach(async () => {
+        services = await launchApp({
+            events: entryEventFactory.buildList(3, { category: 'postal' }),
+        })
+        await openTileMenu('Postal')
+        await pressButton('Set count')
+    })
+
+    it.each(['0', '40', '999'])('shows %s', async text => {
+        await setCount(text)
+
+        expect(getTileCount('postal')).toHaveTextContent(text)
+    })
+
+    it('appends -1 events to lower the count', async () => {
+        await setCount('1')
+
+        const events = await readStoredEvents(services.storage)
+        expect(events.map(event => event.delta)).toEqual([1, 1, 1, -1, -1])
+    })
+
+    it.each(['', '-1', '2.5', '1000'])('refuses %j', async text => {
+        await setCount(text)
+
+        expect(screen.getByRole('alert')).toHaveTextContent(
+            'Enter a whole number from 0 to 999.',
+        )
     })
 })

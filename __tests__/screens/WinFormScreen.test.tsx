@@ -34,6 +34,14 @@ describe('a new win with its required fields', () => {
         ])
     })
 
+    it('is waiting for its prize', async () => {
+        await pressButton('Save')
+
+        expect(await readStoredWins(services.storage)).toMatchObject([
+            { deliveryStatus: 'pending' },
+        ])
+    })
+
     it('is stored once after a double tap on Save', async () => {
         const saveButton = getButton('Save')
         fireEvent.press(saveButton)
@@ -102,6 +110,20 @@ describe('an empty form', () => {
 
         expect(screen.getByText('Say what you won.')).toBeVisible()
         expect(screen.getByText('Choose how you entered.')).toBeVisible()
+    })
+
+    it('suggests an earlier promoter', async () => {
+        await launchApp({
+            wins: winFactory.buildList(2, { promoter: 'Local Deli' }),
+        })
+        await pressButton('Record win')
+
+        await fillField(/^Promoter/, 'del')
+        await pressButton('Local Deli')
+
+        expect(screen.getByLabelText(/^Promoter/)).toHaveDisplayValue(
+            'Local Deli',
+        )
     })
 
     it('is dated with the day that Today shows', async () => {

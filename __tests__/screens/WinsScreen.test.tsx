@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import {
+    fillField,
     flushUpdates,
     getButton,
     launchApp,
     openTab,
     pressButton,
+    selectChoice,
 } from '../support/app'
 import { readStoredWins } from '../support/storage'
 import { winFactory } from '../test-data/records'
@@ -83,5 +85,91 @@ describe('deleting a win', () => {
         expect(await readStoredWins(services.storage)).toMatchObject([
             { deleted: true, syncedAt: null },
         ])
+    })
+})
+
+describe('search', () => {
+    it.each(['HAMP', 'deli hamper', 'collect'])(
+        'finds a win by %j',
+        async query => {
+            await openWins([
+                winFactory.build({
+                    item: 'Hamper',
+                    promoter: 'Local Deli',
+                    notes: 'Collect by June',
+                }),
+                winFactory.build({ item: 'Mug' }),
+            ])
+
+            await pressButton('Search wins')
+            await fillField('Search wins', query)
+
+            expect(screen.getByText('Hamper')).toBeVisible()
+            expect(screen.queryByText('Mug')).toBeNull()
+        },
+    )
+})
+
+describe('prize delivery', () => {
+    it('is marked received with one tap', async () => {
+        await openWins([
+            winFactory.build({ item: 'Mug', deliveryStatus: 'pending' }),
+        ])
+
+        await pressButton('Mark received: Mug')
+
+        expect(getButton('Mug')).toHaveTextContent(/Received/)
+    })
+
+    it('lists only waiting prizes under Still waiting', async () => {
+        await openWins([
+            winFactory.build({ item: 'Prize A', deliveryStatus: 'pending' }),
+            winFactory.build({ deliveryStatus: 'received' }),
+            winFactory.build({ deliveryStatus: null }),
+        ])
+
+        await selectChoice('Still waiting')
+
+        expect(screen.getByText(/^Prize/)).toHaveTextContent('Prize A')
+    })
+
+    it.each([
+        ['2026-12-09', /Waiting$/],
+        ['2026-12-08', /Waiting over 30 days$/],
+    ])('describes a prize won on %s as %p', async (dayDate, expectedText) => {
+        await openWins([
+            winFactory.build({
+                item: 'Mug',
+                dayDate,
+                deliveryStatus: 'pending',
+            }),
+        ])
+
+        expect(getButton('Mug')).toHaveTextContent(expectedText)
+    })
+
+    it('does not mark an old win without a status as late', async () => {
+        await openWins([
+            winFactory.build({
+                item: 'Mug',
+                dayDate: '2020-05-01',
+                imported: true,
+            }),
+        ])
+
+        expect(getButton('Mug')).toHaveTextContent(/1 May$/)
+    })
+
+    it('leaves a prize that never arrived out of the month total', async () => {
+        await openWins([
+            winFactory.build({ item: 'Mug', valuePence: 600 }),
+            winFactory.build({ valuePence: 100 }),
+        ])
+
+        await pressButton('Mug')
+        await selectChoice('Never arrived')
+        await pressButton('Save')
+
+        expect(getMonthHeading('January 2027')).toHaveTextContent(/£1\.00/)
     })
 })

@@ -25,7 +25,7 @@ export class FakeBilling implements BillingService {
         return { subscription: this.subscription, yearlyPrice: '£14.99' }
     }
 
-    purchaseYearly(): Promise<BillingPlan> {
+    async purchaseYearly(): Promise<BillingPlan> {
         const now = dayjs(this.clock.getNow())
         const status = this.outcome
         if (status === 'pending') {
@@ -37,7 +37,9 @@ export class FakeBilling implements BillingService {
                     : now.add(1, 'year')
             this.subscription = { status, expiresAt: expiry.toISOString() }
         }
-        return this.getPlan()
+        const plan = await this.getPlan()
+        this.changes.emitValue(plan)
+        return plan
     }
 
     restorePurchases(): Promise<BillingPlan> {
@@ -46,10 +48,5 @@ export class FakeBilling implements BillingService {
 
     onChange(listener: (plan: BillingPlan) => void): () => void {
         return this.changes.addListener(listener)
-    }
-
-    /** Applies `outcome` as a change made outside the app, such as a renewal. */
-    async emitChange(): Promise<void> {
-        this.changes.emitValue(await this.purchaseYearly())
     }
 }

@@ -3,8 +3,13 @@ import { useShowSnackbar } from '../context/snackbarContext'
 import type { AppThunk } from '../store/types'
 import { useAppDispatch } from './useAppStore'
 
+const WRITE_FAILURE_TEXT = 'Not saved. Is your phone out of space?'
+
 /** Resolves to whether the change was stored. */
-export type SaveChange = (thunk: AppThunk<Promise<unknown>>) => Promise<boolean>
+export type SaveChange = (
+    thunk: AppThunk,
+    failureText?: string,
+) => Promise<boolean>
 
 /** Dispatches a thunk that writes to storage, and tells the user when it fails. */
 export const useSaveChange = (): SaveChange => {
@@ -12,12 +17,12 @@ export const useSaveChange = (): SaveChange => {
     const showSnackbar = useShowSnackbar()
 
     return useCallback(
-        async thunk => {
+        async (thunk, failureText = WRITE_FAILURE_TEXT) => {
             try {
                 await dispatch(thunk)
                 return true
             } catch {
-                showSnackbar({ text: 'Not saved. Is your phone out of space?' })
+                showSnackbar({ text: failureText })
                 return false
             }
         },

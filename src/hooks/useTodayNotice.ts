@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native'
 import type { Notice } from '../components/molecules/NoticeStrip'
 import {
     dayPicked,
     selectIsPastDayShown,
     selectToday,
 } from '../store/calendar/slice'
+import { selectLinkBannerText } from '../store/links/selectors'
 import { useAppDispatch, useAppSelector } from './useAppStore'
 
 const UNDO_HINT: Notice = {
@@ -11,18 +13,36 @@ const UNDO_HINT: Notice = {
     text: 'Tap a tile to log a comp. Hold it to undo.',
 }
 
-/** Chooses the one notice above the tiles. */
-export const useTodayNotice = (): Notice => {
+const usePastDayNotice = (): Notice | null => {
     const dispatch = useAppDispatch()
     const today = useAppSelector(selectToday)
     const isPastDayShown = useAppSelector(selectIsPastDayShown)
-
-    if (isPastDayShown) {
-        return {
-            icon: 'calendar-today',
-            text: 'Back to today',
-            onPress: () => dispatch(dayPicked(today)),
-        }
+    if (!isPastDayShown) {
+        return null
     }
-    return UNDO_HINT
+    return {
+        icon: 'calendar-today',
+        text: 'Back to today',
+        onPress: () => dispatch(dayPicked(today)),
+    }
+}
+
+const useLinkBanner = (): Notice | null => {
+    const navigation = useNavigation()
+    const text = useAppSelector(selectLinkBannerText)
+    if (text === null) {
+        return null
+    }
+    return {
+        icon: 'link-variant',
+        text,
+        onPress: () => navigation.navigate('Tabs', { screen: 'Links' }),
+    }
+}
+
+/** Chooses the one notice above the tiles. */
+export const useTodayNotice = (): Notice => {
+    const pastDayNotice = usePastDayNotice()
+    const linkBanner = useLinkBanner()
+    return pastDayNotice ?? linkBanner ?? UNDO_HINT
 }

@@ -1,33 +1,20 @@
 import React, { useEffect } from 'react'
-import ConfettiOverlay from '../components/organisms/ConfettiOverlay'
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore'
-import { useClockUpdates } from '../hooks/useClockUpdates'
 import StartupScreen from '../screens/StartupScreen'
-import { selectIsConfettiVisible } from '../store/celebration/slice'
 import { selectHasCounts } from '../store/startup/slice'
 import { loadStoredData } from '../store/startup/thunks'
-import RootNavigator from './RootNavigator'
+import LoadedApp from './LoadedApp'
 
-/** Loads the stored data, then shows the navigator. */
+/** Loads the stored data before anything that depends on it is mounted. */
 const AppContent: React.FC = () => {
     const dispatch = useAppDispatch()
     const hasCounts = useAppSelector(selectHasCounts)
-    const isConfettiVisible = useAppSelector(selectIsConfettiVisible)
 
     useEffect(() => {
         dispatch(loadStoredData())
     }, [dispatch])
-    useClockUpdates()
 
-    if (!hasCounts) {
-        return <StartupScreen />
-    }
-    return (
-        <>
-            <RootNavigator />
-            {isConfettiVisible && <ConfettiOverlay />}
-        </>
-    )
+    return hasCounts ? <LoadedApp /> : <StartupScreen />
 }
 
 export default AppContent

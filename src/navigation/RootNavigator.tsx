@@ -2,6 +2,12 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import React, { useMemo } from 'react'
 import { useTheme } from '../hooks/useTheme'
+import DueLinkQueueScreen from '../screens/DueLinkQueueScreen'
+import ExportScreen from '../screens/ExportScreen'
+import HelpScreen from '../screens/HelpScreen'
+import LinkFormScreen from '../screens/LinkFormScreen'
+import PlanAccountScreen from '../screens/PlanAccountScreen'
+import PlanChoiceScreen from '../screens/PlanChoiceScreen'
 import SettingsScreen from '../screens/SettingsScreen'
 import WinFormScreen from '../screens/WinFormScreen'
 import { createNavigationTheme } from '../theme/navigationTheme'
@@ -35,7 +41,31 @@ const RootNavigator: React.FC = () => {
                         title: route.params.winId ? 'Edit win' : 'Record win',
                     })}
                 />
+                <Stack.Screen
+                    name="LinkForm"
+                    component={LinkFormScreen}
+                    options={({ route }) => ({
+                        title: route.params?.linkId ? 'Edit link' : 'New link',
+                    })}
+                />
+                <Stack.Screen
+                    name="DueLinkQueue"
+                    component={DueLinkQueueScreen}
+                    options={{ title: 'Due links' }}
+                />
+                <Stack.Screen
+                    name="PlanAccount"
+                    component={PlanAccountScreen}
+                    options={{ title: 'Plan & account' }}
+                />
+                <Stack.Screen
+                    name="PlanChoice"
+                    component={PlanChoiceScreen}
+                    options={{ title: 'Choose your plan' }}
+                />
+                <Stack.Screen name="Export" component={ExportScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="Help" component={HelpScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     )

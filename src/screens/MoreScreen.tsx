@@ -15,10 +15,32 @@ const MoreScreen: React.FC = () => {
             <ScrollView contentContainerStyle={styles.content}>
                 <Card>
                     <ListRow
+                        icon="account-circle-outline"
+                        title="Plan & account"
+                        description="Premium, backup and restore"
+                        onPress={() => navigation.navigate('PlanAccount')}
+                    />
+                </Card>
+                <Card>
+                    <ListRow
+                        icon="tray-arrow-up"
+                        title="Export"
+                        description="A spreadsheet of entries and wins"
+                        onPress={() => navigation.navigate('Export')}
+                    />
+                </Card>
+                <Card>
+                    <ListRow
                         icon="cog-outline"
                         title="Settings"
-                        description="Sounds and confetti"
+                        description="Sounds, confetti and the daily reminder"
                         onPress={() => navigation.navigate('Settings')}
+                    />
+                    <ListRow
+                        icon="help-circle-outline"
+                        title="Help"
+                        description="Undo, past days and backup"
+                        onPress={() => navigation.navigate('Help')}
                     />
                 </Card>
             </ScrollView>

@@ -1,6 +1,7 @@
 import React from 'react'
 import Card from '../components/atoms/Card'
 import SwitchRow from '../components/molecules/SwitchRow'
+import ReminderSettings from '../components/organisms/ReminderSettings'
 import StackScreenLayout from '../components/organisms/StackScreenLayout'
 import { useAppSelector } from '../hooks/useAppStore'
 import { useSaveChange } from '../hooks/useSaveChange'
@@ -33,6 +34,7 @@ const SettingsScreen: React.FC = () => {
                     }
                 />
             </Card>
+            <ReminderSettings />
         </StackScreenLayout>
     )
 }

@@ -1,60 +1,60 @@
 import React from 'react'
 import { useForm } from 'react-hook-form'
-import AppButton from '../components/atoms/AppButton'
+import DeleteRecordButton from '../components/molecules/DeleteRecordButton'
 import SaveButton from '../components/molecules/SaveButton'
 import StackScreenLayout from '../components/organisms/StackScreenLayout'
 import WinFormFields from '../components/organisms/WinFormFields'
 import { useAppSelector } from '../hooks/useAppStore'
-import { useDeleteConfirmation } from '../hooks/useDeleteConfirmation'
 import { useSaveAndClose } from '../hooks/useSaveAndClose'
-import type { Win } from '../models/win'
 import {
     createWinFormValues,
+    prefillWinFormValues,
     toWinFields,
     toWinFormValues,
 } from '../models/winForm'
-import { selectShownDay } from '../store/calendar/slice'
+import { selectShownDay, selectToday } from '../store/calendar/slice'
+import { selectLinkById } from '../store/links/selectors'
 import { selectWinById } from '../store/wins/selectors'
 import { addWin, updateWins } from '../store/wins/thunks'
 import type { RootScreenProps } from '../types/navigation'
 
 const WinFormScreen: React.FC<RootScreenProps<'WinForm'>> = ({ route }) => {
-    const { winId } = route.params
+    const { linkId, winId } = route.params
     const win = useAppSelector(state => selectWinById(state, winId))
+    const link = useAppSelector(state => selectLinkById(state, linkId))
+    const today = useAppSelector(selectToday)
     const shownDay = useAppSelector(selectShownDay)
-    const { control, formState, handleSubmit } = useForm({
-        defaultValues: win
-            ? toWinFormValues(win)
-            : createWinFormValues(shownDay),
+    const newWinValues = link
+        ? prefillWinFormValues(link, today)
+        : createWinFormValues(shownDay)
+    const form = useForm({
+        defaultValues: win ? toWinFormValues(win) : newWinValues,
     })
-    const saveAndClose = useSaveAndClose(formState.isDirty)
-    const confirmDeletion = useDeleteConfirmation('win')
+    const saveAndClose = useSaveAndClose(form.formState.isDirty)
 
-    const saveWin = handleSubmit(values => {
+    const saveWin = form.handleSubmit(values => {
         const fields = toWinFields(values)
-        return saveAndClose(win ? updateWins([win.id], fields) : addWin(fields))
+        // Saving also overrides a deletion that synced while the form was open.
+        return saveAndClose(
+            win
+                ? updateWins([win.id], { ...fields, deleted: false })
+                : addWin(fields),
+        )
     })
-
-    const deleteWin = async ({ id, item }: Win): Promise<void> => {
-        if (await confirmDeletion(item)) {
-            await saveAndClose(updateWins([id], { deleted: true }))
-        }
-    }
 
     return (
         <StackScreenLayout
-            footer={<SaveButton errors={formState.errors} onPress={saveWin} />}>
-            <WinFormFields
-                control={control}
-                isCategoryRequired={!win?.imported}
-            />
+            footer={
+                <SaveButton errors={form.formState.errors} onPress={saveWin} />
+            }>
+            <WinFormFields form={form} isCategoryRequired={!win?.imported} />
             {win && (
-                <AppButton
-                    label="Delete win"
-                    icon="trash-can-outline"
-                    variant="text"
-                    color="error"
-                    onPress={() => deleteWin(win)}
+                <DeleteRecordButton
+                    recordKind="win"
+                    name={win.item}
+                    onDelete={() =>
+                        saveAndClose(updateWins([win.id], { deleted: true }))
+                    }
                 />
             )}
         </StackScreenLayout>

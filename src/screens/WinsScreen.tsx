@@ -1,22 +1,45 @@
 import { useNavigation } from '@react-navigation/native'
-import React from 'react'
+import React, { useDeferredValue, useState } from 'react'
 import IconButton from '../components/atoms/IconButton'
-import TabHeader from '../components/molecules/TabHeader'
+import LoadingIndicator from '../components/atoms/LoadingIndicator'
+import EmptyState from '../components/molecules/EmptyState'
+import RecordWinButton from '../components/molecules/RecordWinButton'
+import SearchHeader from '../components/molecules/SearchHeader'
 import TabScreenLayout from '../components/organisms/TabScreenLayout'
 import WinList from '../components/organisms/WinList'
+import { useAppSelector } from '../hooks/useAppStore'
+import { selectIsReady } from '../store/startup/slice'
+import { selectHasWins } from '../store/wins/selectors'
 
 const WinsScreen: React.FC = () => {
     const navigation = useNavigation()
+    const isReady = useAppSelector(selectIsReady)
+    const hasWins = useAppSelector(selectHasWins)
+    const [query, setQuery] = useState('')
+    // A keystroke shows at once, and the list follows.
+    const listQuery = useDeferredValue(query)
+
+    const renderContent = (): React.ReactElement =>
+        hasWins ? (
+            <WinList query={listQuery} />
+        ) : (
+            <EmptyState
+                icon="trophy-outline"
+                title="No wins yet — your first one will be celebrated here.">
+                <RecordWinButton />
+            </EmptyState>
+        )
+
     return (
         <TabScreenLayout>
-            <TabHeader title="Wins">
+            <SearchHeader title="Wins" query={query} onQueryChange={setQuery}>
                 <IconButton
                     icon="plus"
                     label="Add win"
                     onPress={() => navigation.navigate('WinForm', {})}
                 />
-            </TabHeader>
-            <WinList />
+            </SearchHeader>
+            {isReady ? renderContent() : <LoadingIndicator />}
         </TabScreenLayout>
     )
 }

@@ -9,6 +9,7 @@ export const LIGHT_COLORS = {
     primaryMuted: '#6F9D9C',
     primaryContainer: '#DDECEA',
     accent: '#A44A1B',
+    accentMuted: '#C4835C',
     error: '#B3261E',
     /** Text and icons on primary, accent and error. */
     onFill: '#FFFFFF',
@@ -35,6 +36,7 @@ export const DARK_COLORS: Colors = {
     primaryMuted: '#4A7F7A',
     primaryContainer: '#213F3E',
     accent: '#F0A36B',
+    accentMuted: '#9C6C49',
     error: '#FFB4AB',
     onFill: '#121A1B',
     backdrop: '#000000B3',

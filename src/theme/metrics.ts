@@ -4,5 +4,7 @@ export const RADIUS = { control: 12, card: 16, pill: 999 }
 
 export const MIN_TOUCH_SIZE = 48
 
+export const TAB_HEADER_HEIGHT = 60
+
 /** Without the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 56

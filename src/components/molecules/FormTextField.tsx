@@ -5,6 +5,7 @@ import {
     useController,
     type UseControllerProps,
 } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 import AppTextInput, { type AppTextInputProps } from '../atoms/AppTextInput'
 import LabelledField from './LabelledField'
 
@@ -14,7 +15,10 @@ interface FormTextFieldProps<
 >
     extends
         Pick<UseControllerProps<Values, Name>, 'control' | 'name' | 'rules'>,
-        AppTextInputProps {}
+        AppTextInputProps {
+    /** An icon button, shown after the input. */
+    button?: React.ReactNode
+}
 
 const FormTextField = <
     Values extends FieldValues,
@@ -23,6 +27,7 @@ const FormTextField = <
     control,
     name,
     rules,
+    button,
     ...inputProps
 }: FormTextFieldProps<Values, Name>): React.ReactElement => {
     const { field, fieldState } = useController({ control, name, rules })
@@ -30,16 +35,25 @@ const FormTextField = <
         <LabelledField
             label={inputProps.label}
             errorMessage={fieldState.error?.message}>
-            <AppTextInput
-                ref={field.ref}
-                value={field.value}
-                error={fieldState.invalid}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
-                {...inputProps}
-            />
+            <View style={styles.row}>
+                <AppTextInput
+                    style={styles.input}
+                    ref={field.ref}
+                    value={field.value}
+                    error={fieldState.invalid}
+                    onChangeText={field.onChange}
+                    onBlur={field.onBlur}
+                    {...inputProps}
+                />
+                {button}
+            </View>
         </LabelledField>
     )
 }
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    input: { flex: 1 },
+})
 
 export default FormTextField

@@ -1,6 +1,7 @@
 import React from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { CategoryId } from '../../models/category'
+import type { StatusText } from '../../models/text'
 import { SPACING } from '../../theme/metrics'
 import AppText from '../atoms/AppText'
 import CategoryBadge from '../atoms/CategoryBadge'
@@ -12,8 +13,9 @@ interface RecordSummaryProps {
     title: string
     /** Null items are omitted. */
     details: (string | null)[]
-    /** A last detail, in the accent colour. */
-    warning?: string | null
+    /** The last detail. An urgent one has the accent colour. */
+    status?: StatusText | null
+    /** Shown at the end, or below the text when it would leave too little width. */
     children?: React.ReactNode
 }
 
@@ -22,26 +24,30 @@ const RecordSummary: React.FC<RecordSummaryProps> = ({
     category,
     title,
     details,
-    warning = null,
+    status,
     children,
 }) => (
     <View style={styles.summary}>
         <CategoryBadge category={category} />
-        <View style={styles.text}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-                {title}
-            </AppText>
-            <AppText variant="caption" color="secondaryText">
-                {details.filter(detail => detail !== null).join(SEPARATOR)}
-                {warning !== null && SEPARATOR}
-                {warning !== null && (
-                    <AppText variant="captionStrong" color="accent">
-                        {warning}
-                    </AppText>
-                )}
-            </AppText>
+        <View style={styles.content}>
+            <View style={styles.text}>
+                <AppText variant="bodyStrong" numberOfLines={2}>
+                    {title}
+                </AppText>
+                <AppText variant="caption" color="secondaryText">
+                    {details.filter(detail => detail !== null).join(SEPARATOR)}
+                    {status && SEPARATOR}
+                    {status?.isUrgent ? (
+                        <AppText variant="captionStrong" color="accent">
+                            {status.text}
+                        </AppText>
+                    ) : (
+                        status?.text
+                    )}
+                </AppText>
+            </View>
+            {children ? <View style={styles.trailing}>{children}</View> : null}
         </View>
-        {children}
     </View>
 )
 
@@ -50,9 +56,18 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.md,
-        padding: SPACING.md,
+        paddingVertical: SPACING.md,
+        paddingLeft: SPACING.md,
     },
-    text: { flex: 1 },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: SPACING.sm,
+    },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+    trailing: { paddingRight: SPACING.md },
 })
 
 export default RecordSummary

@@ -5,8 +5,9 @@ import AppText from '../atoms/AppText'
 
 interface SectionHeaderProps {
     title: string
-    /** A count or total, shown at the end. */
+    /** A count or total. */
     detail?: string
+    /** A button or legend, shown at the end. */
     children?: React.ReactNode
 }
 
@@ -15,29 +16,33 @@ const SectionHeader: React.FC<SectionHeaderProps> = ({
     detail,
     children,
 }) => (
-    <View accessible role="heading" style={styles.header}>
-        <AppText variant="heading" style={styles.title}>
-            {title}
-        </AppText>
+    <View style={[styles.row, styles.header]}>
+        <View accessible role="heading" style={[styles.row, styles.heading]}>
+            <AppText variant="heading">{title}</AppText>
+            {detail !== undefined && (
+                <AppText variant="heading" color="secondaryText">
+                    {detail}
+                </AppText>
+            )}
+        </View>
         {children}
-        {detail !== undefined && (
-            <AppText variant="heading" color="secondaryText">
-                {detail}
-            </AppText>
-        )}
     </View>
 )
 
 const styles = StyleSheet.create({
-    header: {
+    row: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         alignContent: 'center',
-        minHeight: 40,
-        paddingHorizontal: SPACING.xs,
     },
-    title: { flexGrow: 1, flexShrink: 1 },
+    header: { minHeight: 40, paddingHorizontal: SPACING.xs },
+    heading: {
+        flexGrow: 1,
+        flexShrink: 1,
+        justifyContent: 'space-between',
+        columnGap: SPACING.sm,
+    },
 })
 
 export default SectionHeader

@@ -1,6 +1,6 @@
 import React from 'react'
 import { StyleSheet, View } from 'react-native'
-import { SPACING } from '../../theme/metrics'
+import { SPACING, TAB_HEADER_HEIGHT } from '../../theme/metrics'
 import AppText from '../atoms/AppText'
 
 interface TabHeaderProps {
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     header: {
         flexDirection: 'row',
         alignItems: 'center',
-        minHeight: 60,
+        minHeight: TAB_HEADER_HEIGHT,
         paddingLeft: SPACING.lg,
         paddingRight: SPACING.xs,
     },

@@ -12,6 +12,7 @@ import AppButton from '../atoms/AppButton'
 import Card from '../atoms/Card'
 import DayTotal from '../molecules/DayTotal'
 import NoticeStrip from '../molecules/NoticeStrip'
+import TrialCountdown from '../molecules/TrialCountdown'
 
 const DayCard: React.FC = () => {
     const { colors } = useTheme()
@@ -28,6 +29,7 @@ const DayCard: React.FC = () => {
             <View style={styles.totalRow}>
                 <View style={styles.total}>
                     <DayTotal />
+                    <TrialCountdown />
                 </View>
                 <AppButton
                     label="Undo"

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CATEGORY_IDS, type CategoryId } from '../../models/category'
 import { SPACING } from '../../theme/metrics'
 import EntryTile from '../molecules/EntryTile'
+import EntryCountDialog from './EntryCountDialog'
 import EntryMenu from './EntryMenu'
 
 // Screen widths at 100% text size below which the longest label does not fit.
@@ -13,6 +14,9 @@ const MIN_THREE_COLUMN_WIDTH = 290
 const EntryGrid: React.FC = () => {
     const { width, fontScale } = useWindowDimensions()
     const [menuCategory, setMenuCategory] = useState<CategoryId | null>(null)
+    const [editedCategory, setEditedCategory] = useState<CategoryId | null>(
+        null,
+    )
     const scaledWidth = width / fontScale
     const columnCount = scaledWidth < MIN_THREE_COLUMN_WIDTH ? 2 : 3
 
@@ -33,7 +37,14 @@ const EntryGrid: React.FC = () => {
             {menuCategory !== null && (
                 <EntryMenu
                     category={menuCategory}
+                    onSetCount={() => setEditedCategory(menuCategory)}
                     onClose={() => setMenuCategory(null)}
+                />
+            )}
+            {editedCategory !== null && (
+                <EntryCountDialog
+                    category={editedCategory}
+                    onClose={() => setEditedCategory(null)}
                 />
             )}
         </View>

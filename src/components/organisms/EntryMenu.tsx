@@ -2,43 +2,41 @@ import React from 'react'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { useSaveChange } from '../../hooks/useSaveChange'
 import { type CategoryId, getCategoryLabel } from '../../models/category'
-import { formatCount } from '../../models/text'
+import { formatEntryCount } from '../../models/text'
 import { selectShownEntryCount } from '../../store/entries/selectors'
 import { undoEntry } from '../../store/entries/thunks'
-import AppButton from '../atoms/AppButton'
-import AppDialog from '../molecules/AppDialog'
-import MenuItem from '../molecules/MenuItem'
+import ActionMenu from '../molecules/ActionMenu'
 
 interface EntryMenuProps {
     category: CategoryId
+    onSetCount: () => void
     onClose: () => void
 }
 
-const EntryMenu: React.FC<EntryMenuProps> = ({ category, onClose }) => {
+const EntryMenu: React.FC<EntryMenuProps> = ({
+    category,
+    onSetCount,
+    onClose,
+}) => {
     const saveChange = useSaveChange()
     const count = useAppSelector(state =>
         selectShownEntryCount(state, category),
     )
 
-    const undoAndClose = (): void => {
-        onClose()
-        saveChange(undoEntry(category))
-    }
-
     return (
-        <AppDialog
-            title={`${getCategoryLabel(category)}: ${formatCount(count, 'entry', 'entries')}`}
-            onDismiss={onClose}
-            actions={
-                <AppButton label="Close" variant="text" onPress={onClose} />
-            }>
-            <MenuItem
-                icon="undo"
-                title="Undo one (−1)"
-                disabled={count === 0}
-                onPress={undoAndClose}
-            />
-        </AppDialog>
+        <ActionMenu
+            title={`${getCategoryLabel(category)}: ${formatEntryCount(count)}`}
+            onClose={onClose}
+            actions={[
+                {
+                    icon: 'undo',
+                    title: 'Undo one (−1)',
+                    disabled: count === 0,
+                    onPress: () => saveChange(undoEntry(category)),
+                },
+                { icon: 'numeric', title: 'Set count', onPress: onSetCount },
+            ]}
+        />
     )
 }
 

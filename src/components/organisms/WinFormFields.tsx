@@ -1,31 +1,36 @@
 import React from 'react'
-import type { Control } from 'react-hook-form'
+import type { UseFormReturn } from 'react-hook-form'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { CATEGORY_CHOICES, createChoices } from '../../models/choice'
-import { NOTIFICATION_METHOD_LABELS } from '../../models/win'
+import {
+    DELIVERY_STATUS_LABELS,
+    NOTIFICATION_METHOD_LABELS,
+} from '../../models/win'
 import {
     validateItem,
     validateNotes,
     validatePounds,
-    validatePromoter,
     type WinFormValues,
 } from '../../models/winForm'
 import { selectToday } from '../../store/calendar/slice'
 import FormChoiceField from '../molecules/FormChoiceField'
 import FormDayField from '../molecules/FormDayField'
 import FormTextField from '../molecules/FormTextField'
+import PromoterField from './PromoterField'
 
+const DELIVERY_STATUS_CHOICES = createChoices(DELIVERY_STATUS_LABELS)
 const NOTIFICATION_METHOD_CHOICES = createChoices(NOTIFICATION_METHOD_LABELS)
 
 interface WinFormFieldsProps {
-    control: Control<WinFormValues>
+    form: UseFormReturn<WinFormValues>
     isCategoryRequired: boolean
 }
 
 const WinFormFields: React.FC<WinFormFieldsProps> = ({
-    control,
+    form,
     isCategoryRequired,
 }) => {
+    const { control } = form
     const today = useAppSelector(selectToday)
     return (
         <>
@@ -42,14 +47,7 @@ const WinFormFields: React.FC<WinFormFieldsProps> = ({
                 inputMode="decimal"
                 rules={{ validate: validatePounds }}
             />
-            <FormTextField
-                control={control}
-                name="promoter"
-                label="Promoter (optional)"
-                autoCapitalize="words"
-                autoCorrect={false}
-                rules={{ validate: validatePromoter }}
-            />
+            <PromoterField form={form} />
             <FormChoiceField
                 control={control}
                 name="category"
@@ -70,6 +68,12 @@ const WinFormFields: React.FC<WinFormFieldsProps> = ({
                 name="dayDate"
                 label="Date won"
                 maxDay={today}
+            />
+            <FormChoiceField
+                control={control}
+                name="deliveryStatus"
+                label="Has it arrived?"
+                choices={DELIVERY_STATUS_CHOICES}
             />
             <FormTextField
                 control={control}

@@ -1,17 +1,24 @@
-import React from 'react'
+import React, { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useAppSelector } from '../../hooks/useAppStore'
+import { createChoices } from '../../models/choice'
 import { formatMonth } from '../../models/day'
 import { formatPounds } from '../../models/money'
 import { sumPrizePence, type Win } from '../../models/win'
-import { groupWinsByMonth, type WinSection } from '../../models/winList'
-import { selectIsReady } from '../../store/startup/slice'
+import {
+    groupWinsByMonth,
+    searchWins,
+    type WinSection,
+} from '../../models/winList'
 import { selectWins } from '../../store/wins/selectors'
-import LoadingIndicator from '../atoms/LoadingIndicator'
+import { SPACING } from '../../theme/metrics'
+import ChoiceGroup from '../molecules/ChoiceGroup'
 import EmptyState from '../molecules/EmptyState'
-import RecordWinButton from '../molecules/RecordWinButton'
 import SectionHeader from '../molecules/SectionHeader'
 import CardSectionList from './CardSectionList'
 import WinRow from './WinRow'
+
+const FILTER_CHOICES = createChoices({ all: 'All', pending: 'Still waiting' })
 
 const renderHeader = ({ key, data }: WinSection): React.ReactElement => (
     <SectionHeader
@@ -22,29 +29,58 @@ const renderHeader = ({ key, data }: WinSection): React.ReactElement => (
 
 const renderRow = (win: Win): React.ReactElement => <WinRow win={win} />
 
-const WinList: React.FC = () => {
-    const isReady = useAppSelector(selectIsReady)
-    const wins = useAppSelector(selectWins)
+interface WinListProps {
+    query: string
+}
 
-    if (!isReady) {
-        return <LoadingIndicator />
-    }
-    if (wins.length === 0) {
-        return (
+const WinList: React.FC<WinListProps> = ({ query }) => {
+    const [filter, setFilter] = useState<'all' | 'pending'>('all')
+    const matchingWins = searchWins(useAppSelector(selectWins), query)
+    const wins =
+        filter === 'all'
+            ? matchingWins
+            : matchingWins.filter(win => win.deliveryStatus === 'pending')
+
+    const emptyState =
+        query === '' ? (
             <EmptyState
-                icon="trophy-outline"
-                title="No wins yet — your first one will be celebrated here.">
-                <RecordWinButton />
-            </EmptyState>
+                icon="package-variant-closed-check"
+                title="Nothing to wait for"
+                message="A new win is listed here until you mark it received."
+            />
+        ) : (
+            <EmptyState
+                icon="magnify"
+                title="No wins match"
+                message="Try part of a prize, a promoter or a note."
+            />
         )
-    }
+
     return (
-        <CardSectionList
-            sections={groupWinsByMonth(wins)}
-            renderHeader={renderHeader}
-            renderRow={renderRow}
-        />
+        <>
+            <View style={styles.filter}>
+                <ChoiceGroup
+                    label="Show"
+                    choices={FILTER_CHOICES}
+                    value={filter}
+                    onChange={setFilter}
+                />
+            </View>
+            {wins.length === 0 ? (
+                emptyState
+            ) : (
+                <CardSectionList
+                    sections={groupWinsByMonth(wins)}
+                    renderHeader={renderHeader}
+                    renderRow={renderRow}
+                />
+            )}
+        </>
     )
 }
 
-export default WinList
+const styles = StyleSheet.create({
+    filter: { paddingHorizontal: SPACING.md },
+})
+
+export default React.memo(WinList)

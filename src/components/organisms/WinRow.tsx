@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import React from 'react'
+import { useShowSnackbar } from '../../context/snackbarContext'
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation'
 import { useSaveChange } from '../../hooks/useSaveChange'
 import { formatDayOfMonth } from '../../models/day'
-import { formatPounds } from '../../models/money'
 import type { Win } from '../../models/win'
 import { updateWins } from '../../store/wins/thunks'
-import AppText from '../atoms/AppText'
+import IconButton from '../atoms/IconButton'
 import DeletableRow from '../molecules/DeletableRow'
-import RecordSummary from '../molecules/RecordSummary'
+import WinSummary from '../molecules/WinSummary'
 
 interface WinRowProps {
     win: Win
@@ -18,27 +18,41 @@ const WinRow: React.FC<WinRowProps> = ({ win }) => {
     const navigation = useNavigation()
     const confirmDeletion = useDeleteConfirmation('win')
     const saveChange = useSaveChange()
+    const showSnackbar = useShowSnackbar()
+
+    const updateWin = (changes: Partial<Win>): Promise<boolean> =>
+        saveChange(updateWins([win.id], changes))
 
     const deleteWin = async (): Promise<void> => {
         if (await confirmDeletion(win.item)) {
-            await saveChange(updateWins([win.id], { deleted: true }))
+            await updateWin({ deleted: true })
+        }
+    }
+
+    const markReceived = async (): Promise<void> => {
+        if (await updateWin({ deliveryStatus: 'received' })) {
+            showSnackbar({
+                text: 'Marked as received',
+                onUndo: () => updateWin({ deliveryStatus: 'pending' }),
+            })
         }
     }
 
     return (
         <DeletableRow
             onEdit={() => navigation.navigate('WinForm', { winId: win.id })}
-            onDelete={deleteWin}>
-            <RecordSummary
-                category={win.category}
-                title={win.item}
-                details={[win.promoter, formatDayOfMonth(win.dayDate)]}>
-                {win.valuePence !== null && (
-                    <AppText variant="heading" color="accent">
-                        {formatPounds(win.valuePence)}
-                    </AppText>
-                )}
-            </RecordSummary>
+            onDelete={deleteWin}
+            buttons={
+                win.deliveryStatus === 'pending' && (
+                    <IconButton
+                        icon="package-variant-closed-check"
+                        label={`Mark received: ${win.item}`}
+                        color="primary"
+                        onPress={markReceived}
+                    />
+                )
+            }>
+            <WinSummary win={win} dateText={formatDayOfMonth(win.dayDate)} />
         </DeletableRow>
     )
 }

@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native'
+import {
+    launchApp,
+    openFromMore,
+    pressButton,
+    restartApp,
+    resumeAppAt,
+} from '../support/app'
+import { getDayTotal } from '../support/today'
+
+const AFTER_TRIAL = '2027-01-23T12:00'
+
+let services
+
+const purchaseWithOutcome = async outcome => {
+    await openFromMore('Plan & account')
+    services.billing.outcome = outcome
+    await pressButton(/^Upgrade for/)
+}
+
+beforeEach(async () => {
+    services = await launchApp()
+})
+
+describe('the end of the trial', () => {
+    it('says on Today what will lock, three days before', async () => {
+        await resumeAppAt(services, '2027-01-19T13:00')
+
+        expect(
+            screen.getByText('Backup and export lock in 3 days'),
+        ).toBeVisible()
+    })
+
+    it('offers the choice of plan', async () => {
+        await resumeAppAt(services, AFTER_TRIAL)
+
+        expect(screen.getByText('Your free trial has ended')).toBeVisible()
+    })
+
+    it('offers the choice only once', async () => {
+        await resumeAppAt(services, AFTER_TRIAL)
+
+        await restartApp(services)
+
+        expect(getDayTotal()).toBeVisible()
+    })
+})
+
+describe('a purchase', () => {
+    it.each([
+        ['active', /^Renews on 8 January 2028/],
+        ['cancelled', 'Cancelled. You keep Premium until 8 January 2028.'],
+        ['expired', 'Free trial: 14 days left'],
+        ['pending', /^Your purchase is waiting for approval/],
+        ['error', /^The store is unavailable/],
+    ])('with the outcome %s shows %p', async (outcome, expectedText) => {
+        await purchaseWithOutcome(outcome)
+
+        expect(screen.getByText(expectedText)).toBeVisible()
+    })
+
+    it('made outside the app applies at once', async () => {
+        await openFromMore('Plan & account')
+
+        await act(() => services.billing.purchaseYearly())
+
+        expect(screen.getByText('Premium')).toBeVisible()
+    })
+
+    it('made on another phone is restored', async () => {
+        await openFromMore('Plan & account')
+        services.billing.subscription = {
+            status: 'active',
+            expiresAt: '2027-06-01T12:00:00.000Z',
+        }
+
+        await pressButton('Restore purchases')
+
+        expect(screen.getByText(/^Renews on 1 June 2027/)).toBeVisible()
+    })
+})
+
+describe('a premium plan', () => {
+    beforeEach(() => act(() => services.billing.purchaseYearly()))
+
+    it.each([
+        ['the store is unreachable', { outcome: 'error' }],
+        ['a purchase is pending', { subscription: { status: 'pending' } }],
+    ])('is kept when %s', async (_description, billingState) => {
+        Object.assign(services.billing, billingState)
+
+        await restartApp(services)
+        await openFromMore('Plan & account')
+
+        expect(screen.getByText('Premium')).toBeVisible()
+    })
+
+    it('becomes basic when it expires', async () => {
+        await resumeAppAt(services, '2028-01-09T12:00')
+
+        await openFromMore('Plan & account')
+
+        expect(screen.getByText('Basic')).toBeVisible()
+    })
+})

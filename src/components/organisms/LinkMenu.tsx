@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native'
+import React from 'react'
+import { useLinkActions } from '../../hooks/useLinkActions'
+import type { CompLink } from '../../models/link'
+import { getHost } from '../../models/url'
+import AppText from '../atoms/AppText'
+import ActionMenu from '../molecules/ActionMenu'
+
+interface LinkMenuProps {
+    link: CompLink
+    onClose: () => void
+}
+
+const LinkMenu: React.FC<LinkMenuProps> = ({ link, onClose }) => {
+    const navigation = useNavigation()
+    const { deleteLink, togglePaused } = useLinkActions()
+
+    return (
+        <ActionMenu
+            title={link.title}
+            onClose={onClose}
+            actions={[
+                {
+                    icon: 'trophy-outline',
+                    title: 'I won this',
+                    onPress: () =>
+                        navigation.navigate('WinForm', { linkId: link.id }),
+                },
+                {
+                    icon: 'pencil-outline',
+                    title: 'Edit',
+                    onPress: () =>
+                        navigation.navigate('LinkForm', { linkId: link.id }),
+                },
+                {
+                    icon: link.archived ? 'play-outline' : 'pause',
+                    title: link.archived ? 'Resume' : 'Pause',
+                    onPress: () => togglePaused(link),
+                },
+                {
+                    icon: 'trash-can-outline',
+                    title: 'Delete',
+                    isDestructive: true,
+                    onPress: () => deleteLink(link),
+                },
+            ]}>
+            <AppText color="secondaryText">{getHost(link.url)}</AppText>
+        </ActionMenu>
+    )
+}
+
+export default LinkMenu

@@ -1,0 +1,78 @@
+import React from 'react'
+import { type UseFormReturn, useWatch } from 'react-hook-form'
+import { useServices } from '../../context/servicesContext'
+import { useShowSnackbar } from '../../context/snackbarContext'
+import { useAppSelector } from '../../hooks/useAppStore'
+import type { LinkFields } from '../../models/link'
+import { validateUrl } from '../../models/linkForm'
+import { findFirstUrl, getUrlKey } from '../../models/url'
+import { selectLinksByUrlKey } from '../../store/links/selectors'
+import IconButton from '../atoms/IconButton'
+import FormTextField from '../molecules/FormTextField'
+import InlineNote from '../molecules/InlineNote'
+
+interface LinkUrlFieldProps {
+    form: UseFormReturn<LinkFields>
+    /** The link being edited, which is not a duplicate of itself. */
+    linkId: string | undefined
+    onUrlChange: (url: string) => void
+}
+
+const LinkUrlField: React.FC<LinkUrlFieldProps> = ({
+    form,
+    linkId,
+    onUrlChange,
+}) => {
+    const { clipboard } = useServices()
+    const showSnackbar = useShowSnackbar()
+    const urlKey = getUrlKey(
+        useWatch({ control: form.control, name: 'url' }).trim(),
+    )
+    const savedLink = useAppSelector(state =>
+        selectLinksByUrlKey(state).get(urlKey),
+    )
+
+    const pasteUrl = async (): Promise<void> => {
+        const url = await clipboard.readText().then(findFirstUrl, () => null)
+        if (url === null) {
+            showSnackbar({ text: 'Copy a web address first, then paste it.' })
+            return
+        }
+        form.setValue('url', url, { shouldDirty: true, shouldValidate: true })
+        onUrlChange(url)
+    }
+
+    return (
+        <>
+            <FormTextField
+                control={form.control}
+                name="url"
+                label="Web address"
+                rules={{
+                    validate: validateUrl,
+                    onChange: () => onUrlChange(form.getValues('url')),
+                }}
+                inputMode="url"
+                textContentType="URL"
+                autoCapitalize="none"
+                autoCorrect={false}
+                button={
+                    <IconButton
+                        icon="content-paste"
+                        label="Paste"
+                        color="primary"
+                        onPress={pasteUrl}
+                    />
+                }
+            />
+            {savedLink && savedLink.id !== linkId && (
+                <InlineNote
+                    isWarning
+                    text={`Already saved as “${savedLink.title}”.`}
+                />
+            )}
+        </>
+    )
+}
+
+export default LinkUrlField

@@ -1,0 +1,56 @@
+import { useShowSnackbar } from '../context/snackbarContext'
+import type { CompLink } from '../models/link'
+import { formatCount, truncateText } from '../models/text'
+import {
+    markLinkEntered,
+    undoLinkStep,
+    updateLinks,
+} from '../store/links/thunks'
+import { useDeleteConfirmation } from './useDeleteConfirmation'
+import { useSaveChange } from './useSaveChange'
+
+const MAX_SNACKBAR_TITLE_LENGTH = 24
+
+interface LinkActions {
+    markEntered(link: CompLink): void
+    togglePaused(link: CompLink): void
+    deleteLink(link: CompLink): void
+    /** Deletes without a question, and offers an undo. */
+    clearLinks(links: CompLink[]): void
+}
+
+export const useLinkActions = (): LinkActions => {
+    const confirmDeletion = useDeleteConfirmation('link')
+    const saveChange = useSaveChange()
+    const showSnackbar = useShowSnackbar()
+
+    return {
+        markEntered: link =>
+            saveChange(async dispatch => {
+                const step = await dispatch(markLinkEntered(link.id))
+                if (step !== null) {
+                    showSnackbar({
+                        text: `Entered ${truncateText(link.title, MAX_SNACKBAR_TITLE_LENGTH)}`,
+                        onUndo: () => saveChange(undoLinkStep(step)),
+                    })
+                }
+            }),
+        togglePaused: link =>
+            saveChange(updateLinks([link.id], { archived: !link.archived })),
+        deleteLink: async link => {
+            if (await confirmDeletion(link.title)) {
+                await saveChange(updateLinks([link.id], { deleted: true }))
+            }
+        },
+        clearLinks: async links => {
+            const ids = links.map(link => link.id)
+            if (await saveChange(updateLinks(ids, { deleted: true }))) {
+                showSnackbar({
+                    text: `Cleared ${formatCount(ids.length, 'link')}`,
+                    onUndo: () =>
+                        saveChange(updateLinks(ids, { deleted: false })),
+                })
+            }
+        },
+    }
+}
