@@ -9,6 +9,7 @@
     </head>
     <body>
         <div id="root"></div>
+        <button id="dev-panel-button">Dev panel (F2)</button>
         <script type="module" src="./main.tsx"></script>
     </body>
 </html>

@@ -38,8 +38,20 @@ body {
     overflow: hidden;
 }
 
+#dev-panel-button {
+    display: none;
+    position: fixed;
+    top: 16px;
+    right: 16px;
+    padding: 8px 16px;
+}
+
 /* A window wider than a phone shows the app in a phone-sized frame. */
 @media (min-width: 500px) {
+    #dev-panel-button {
+        display: block;
+    }
+
     #root {
         width: 390px;
         height: min(844px, 100vh - 32px);

@@ -3,15 +3,13 @@ import noop from 'lodash/noop'
 import fanfareUrl from '../../assets/sounds/fanfare.wav'
 import tapUrl from '../../assets/sounds/tap.wav'
 import type { LifecycleService, LinkingService } from '../../src/types/device'
-import type { Services } from '../../src/types/services'
-import { AdjustableClock } from '../stand-ins/adjustableClock'
-import { FakeBilling } from '../stand-ins/fakeBilling'
+import type { TokenStorage } from '../../src/types/network'
+import type { PlatformServices } from '../panel/devServices'
 import { FakeConnectivity } from '../stand-ins/fakeConnectivity'
 import { FakeReminders } from '../stand-ins/fakeReminders'
 import BrowserDatePicker from './BrowserDatePicker'
 import { browserFiles } from './files'
 import { browserTransport } from './transport'
-import type { TokenStorage } from '../../src/types/network'
 
 const SOUND_URLS = { tap: tapUrl, fanfare: fanfareUrl }
 const TOKENS_KEY = 'tokens'
@@ -44,22 +42,17 @@ const tokenStorage: TokenStorage = {
     clearTokens: async () => localStorage.removeItem(TOKENS_KEY),
 }
 
-export const createBrowserServices = (): Services => {
-    const clock = new AdjustableClock()
-    return {
-        billing: new FakeBilling(clock),
-        clipboard: { readText: () => navigator.clipboard.readText() },
-        clock,
-        connectivity: new FakeConnectivity(),
-        DatePicker: BrowserDatePicker,
-        files: browserFiles,
-        haptics: { triggerHaptic: noop },
-        lifecycle,
-        linking,
-        reminders: new FakeReminders(),
-        sounds: { playSound: name => new Audio(SOUND_URLS[name]).play() },
-        storage: createAsyncStorage('luckpenny'),
-        tokenStorage,
-        transport: browserTransport,
-    }
+export const browserServices: PlatformServices = {
+    clipboard: { readText: () => navigator.clipboard.readText() },
+    connectivity: new FakeConnectivity(),
+    DatePicker: BrowserDatePicker,
+    files: browserFiles,
+    haptics: { triggerHaptic: noop },
+    lifecycle,
+    linking,
+    reminders: new FakeReminders(),
+    sounds: { playSound: name => new Audio(SOUND_URLS[name]).play() },
+    storage: createAsyncStorage('luckpenny'),
+    tokenStorage,
+    transport: browserTransport,
 }
