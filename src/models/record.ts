@@ -1,9 +1,17 @@
 import type { Instant } from './day'
 
+export const FAILED_MARK = 'failed'
+
+/**
+ * When the server confirmed a record. Null while the record is in the backup
+ * queue, and FAILED_MARK after the server has refused it.
+ */
+export type SyncMark = Instant | typeof FAILED_MARK | null
+
 export interface SyncedRecord {
     id: string
-    /** Null while the record is in the backup queue. Never sent to the server. */
-    syncedAt: Instant | null
+    /** Never sent to the server. */
+    syncedAt: SyncMark
 }
 
 /** A win or a link. A deleted one remains as a tombstone, so the deletion syncs. */
@@ -11,6 +19,15 @@ export interface EditableRecord extends SyncedRecord {
     updatedAt: Instant
     deleted: boolean
 }
+
+export const isQueued = (record: SyncedRecord): boolean =>
+    record.syncedAt === null
+
+export const isFailed = (record: SyncedRecord): boolean =>
+    record.syncedAt === FAILED_MARK
+
+export const isSynced = (record: SyncedRecord): boolean =>
+    !isQueued(record) && !isFailed(record)
 
 /**
  * Returns the next version of `record`, queued for backup. `updatedAt` always

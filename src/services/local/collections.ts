@@ -14,6 +14,7 @@ const BUCKET_SUFFIXES = range(256).map(index =>
 
 /** Wins or links, tombstones included. */
 export interface Collection<T extends EditableRecord> {
+    name: 'wins' | 'links'
     readAllRecords(transaction: Transaction): Promise<T[]>
     /** Omits ids that are not stored. The result has no particular order. */
     readRecords(transaction: Transaction, ids: string[]): Promise<T[]>
@@ -22,11 +23,12 @@ export interface Collection<T extends EditableRecord> {
 }
 
 const createCollection = <T extends EditableRecord>(
-    name: string,
+    name: Collection<T>['name'],
 ): Collection<T> => {
     const getBucketKey = (id: string): string => `${name}/${id.slice(-2)}`
 
     return {
+        name,
         readAllRecords: async transaction => {
             const keys = BUCKET_SUFFIXES.map(getBucketKey)
             return (await transaction.readValues<T[]>(keys, [])).flat()

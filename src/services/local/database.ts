@@ -29,19 +29,21 @@ const createTransaction = (
     storage: KeyValueStorage,
     pendingWrites: Record<string, string>,
 ): Transaction => {
+    // Each storage call crosses to a native thread, so a key is fetched only once.
+    const storedValues: Record<string, string | null> = {}
+
     const readValues = async <T>(
         keys: string[],
         defaultValue: T,
     ): Promise<T[]> => {
-        const values: T[] = []
-        for (const keyBatch of chunk(keys, MAX_KEYS_PER_READ)) {
-            const storedValues = await storage.getMany(keyBatch)
-            for (const key of keyBatch) {
-                const json = pendingWrites[key] ?? storedValues[key] ?? null
-                values.push(json === null ? defaultValue : JSON.parse(json))
-            }
+        const unreadKeys = keys.filter(key => !(key in storedValues))
+        for (const keyBatch of chunk(unreadKeys, MAX_KEYS_PER_READ)) {
+            Object.assign(storedValues, await storage.getMany(keyBatch))
         }
-        return values
+        return keys.map(key => {
+            const json = pendingWrites[key] ?? storedValues[key] ?? null
+            return json === null ? defaultValue : JSON.parse(json)
+        })
     }
 
     return {

@@ -1,4 +1,6 @@
 import isEqual from 'lodash/isEqual'
+import { DEFAULT_SIGN_IN, type SignIn } from '../../models/account'
+import { type Backup, DEFAULT_BACKUP } from '../../models/backup'
 import { EMPTY_LINK_QUEUE, type LinkQueue } from '../../models/linkQueue'
 import { DEFAULT_PLAN, type Plan } from '../../models/plan'
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings'
@@ -23,6 +25,16 @@ export const PLAN_DOCUMENT: Document<Plan> = {
 export const LINK_QUEUE_DOCUMENT: Document<LinkQueue> = {
     key: 'linkQueue',
     defaults: EMPTY_LINK_QUEUE,
+}
+
+export const SIGN_IN_DOCUMENT: Document<SignIn> = {
+    key: 'signIn',
+    defaults: DEFAULT_SIGN_IN,
+}
+
+export const BACKUP_DOCUMENT: Document<Backup> = {
+    key: 'backup',
+    defaults: DEFAULT_BACKUP,
 }
 
 export const readDocument = async <T>(

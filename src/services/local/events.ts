@@ -1,38 +1,45 @@
 import chunk from 'lodash/chunk'
 import groupBy from 'lodash/groupBy'
-import range from 'lodash/range'
 import { type DayDate, getMonth } from '../../models/day'
 import {
     addEventsToSummary,
     EMPTY_DAY_SUMMARY,
     type MonthSummaries,
     type MonthSummary,
+    updateMarkCounts,
 } from '../../models/daySummary'
 import type { EntryEvent } from '../../models/entry'
+import type { SyncMark } from '../../models/record'
 import type { Transaction } from './database'
+import {
+    type ChunkAddress,
+    EVENTS_PER_CHUNK,
+    getChunkIndex,
+    listChunkAddresses,
+    readChunks,
+    writeChunk,
+} from './eventChunks'
 import {
     addToMonthIndex,
     readMonthSummary,
     writeMonthSummary,
 } from './summaries'
 
-// Part of the stored format. A tap rewrites one chunk, which is at most 7 kB.
-const EVENTS_PER_CHUNK = 32
-
-const getChunkKey = (dayDate: DayDate, chunkIndex: number): string =>
-    `events/${dayDate}/${chunkIndex}`
-
-/** Returns the events of `dayDate` in the order in which they were stored. */
+/**
+ * Returns the events of `dayDate` in the order in which they were stored,
+ * from the chunk that holds `firstEventIndex` onwards.
+ */
 export const readDayEvents = async (
     transaction: Transaction,
     dayDate: DayDate,
+    firstEventIndex: number = 0,
 ): Promise<EntryEvent[]> => {
     const monthSummary = await readMonthSummary(transaction, getMonth(dayDate))
     const { eventCount } = monthSummary[dayDate] ?? EMPTY_DAY_SUMMARY
-    const keys = range(Math.ceil(eventCount / EVENTS_PER_CHUNK)).map(
-        chunkIndex => getChunkKey(dayDate, chunkIndex),
+    const addresses = listChunkAddresses(dayDate, eventCount).slice(
+        getChunkIndex(firstEventIndex),
     )
-    return (await transaction.readValues<EntryEvent[]>(keys, [])).flat()
+    return (await readChunks(transaction, addresses)).flat()
 }
 
 const appendDayEvents = async (
@@ -47,15 +54,15 @@ const appendDayEvents = async (
     }
 
     const daySummary = monthSummary[dayDate] ?? EMPTY_DAY_SUMMARY
-    const lastChunkIndex = Math.floor(daySummary.eventCount / EVENTS_PER_CHUNK)
-    const lastChunk = await transaction.readValue<EntryEvent[]>(
-        getChunkKey(dayDate, lastChunkIndex),
-        [],
-    )
+    const lastChunkIndex = getChunkIndex(daySummary.eventCount)
+    const [lastChunk] = await readChunks(transaction, [
+        { dayDate, chunkIndex: lastChunkIndex },
+    ])
     chunk([...lastChunk, ...events], EVENTS_PER_CHUNK).forEach(
         (chunkEvents, offset) =>
-            transaction.writeValue(
-                getChunkKey(dayDate, lastChunkIndex + offset),
+            writeChunk(
+                transaction,
+                { dayDate, chunkIndex: lastChunkIndex + offset },
                 chunkEvents,
             ),
     )
@@ -79,6 +86,40 @@ export const appendEvents = async (
             dayDate,
             dayEvents,
         )
+    }
+    return changedSummaries
+}
+
+/** Sets the sync mark of each event in the chunks at `addresses`. Returns the summaries of the months that changed. */
+export const writeEventMarks = async (
+    transaction: Transaction,
+    addresses: ChunkAddress[],
+    getMark: (event: EntryEvent) => SyncMark,
+): Promise<MonthSummaries> => {
+    const changedSummaries: MonthSummaries = {}
+    const chunks = await readChunks(transaction, addresses)
+    for (const [index, address] of addresses.entries()) {
+        const events = chunks[index]
+        if (events.every(event => getMark(event) === event.syncedAt)) {
+            continue
+        }
+        const markedEvents = events.map(event => ({
+            ...event,
+            syncedAt: getMark(event),
+        }))
+        writeChunk(transaction, address, markedEvents)
+
+        const { dayDate } = address
+        const month = getMonth(dayDate)
+        changedSummaries[month] ??= await readMonthSummary(transaction, month)
+        changedSummaries[month][dayDate] = updateMarkCounts(
+            changedSummaries[month][dayDate],
+            events,
+            markedEvents,
+        )
+    }
+    for (const [month, summary] of Object.entries(changedSummaries)) {
+        writeMonthSummary(transaction, month, summary)
     }
     return changedSummaries
 }
