@@ -4,6 +4,7 @@ import {
     WIN_COLLECTION,
 } from '../../services/local/collections'
 import {
+    BACKUP_DOCUMENT,
     LINK_QUEUE_DOCUMENT,
     loadDocument,
     PLAN_DOCUMENT,
@@ -14,7 +15,9 @@ import {
     UnsupportedFormatError,
 } from '../../services/local/installation'
 import { loadMonthSummaries } from '../../services/local/summaries'
+import { loadAccount } from '../account/sessionThunks'
 import { recordsChanged } from '../actions'
+import { backupChanged } from '../backup/slice'
 import { readClock } from '../calendar/thunks'
 import { linkQueueChanged } from '../linkQueue/slice'
 import { planChanged } from '../plan/slice'
@@ -56,20 +59,26 @@ const loadLinksAndWins =
     }
 
 /** Fills the store from storage, with what Today needs first. Reads no events. */
-export const loadStoredData = (): AppThunk => async dispatch => {
-    dispatch(startupStatusChanged('loading'))
-    try {
-        await dispatch(loadTodayData())
-        dispatch(startupStatusChanged('countsLoaded'))
-        await dispatch(loadLinksAndWins())
-        dispatch(startupStatusChanged('ready'))
-    } catch (error) {
-        dispatch(
-            startupStatusChanged(
-                error instanceof UnsupportedFormatError
-                    ? 'unsupportedFormat'
-                    : 'readFailed',
-            ),
-        )
+export const loadStoredData =
+    (): AppThunk =>
+    async (dispatch, _getState, { database }) => {
+        dispatch(startupStatusChanged('loading'))
+        try {
+            await dispatch(loadTodayData())
+            dispatch(startupStatusChanged('countsLoaded'))
+            await dispatch(loadLinksAndWins())
+            dispatch(
+                backupChanged(await loadDocument(database, BACKUP_DOCUMENT)),
+            )
+            await dispatch(loadAccount())
+            dispatch(startupStatusChanged('ready'))
+        } catch (error) {
+            dispatch(
+                startupStatusChanged(
+                    error instanceof UnsupportedFormatError
+                        ? 'unsupportedFormat'
+                        : 'readFailed',
+                ),
+            )
+        }
     }
-}
