@@ -1,13 +1,5 @@
-import { expect, type Page, test } from '@playwright/test'
-
-const recordHamper = async (page: Page) => {
-    await page.getByRole('button', { name: 'Record win' }).click()
-    await page.getByLabel('What did you win?').fill('Hamper')
-    await page.getByLabel('Value in £').fill('45.50')
-    await page.getByRole('radio', { name: 'Instagram' }).click()
-    await page.getByRole('button', { name: 'Save' }).click()
-    await expect(page.getByTestId('confetti')).toBeVisible()
-}
+import { expect, test } from '@playwright/test'
+import { openTab, pressButton, recordHamper } from './support'
 
 test.beforeEach(({ page }) => page.goto('/'))
 
@@ -26,7 +18,7 @@ test('a win is there after a restart', async ({ page }) => {
     await recordHamper(page)
 
     await page.reload()
-    await page.getByRole('tab', { name: 'Wins' }).click()
+    await openTab(page, 'Wins')
 
     await expect(page.getByRole('button', { name: /^Hamper/ })).toContainText(
         '£45.50',
@@ -35,7 +27,7 @@ test('a win is there after a restart', async ({ page }) => {
 
 test('a swipe deletes a win after a confirmation', async ({ page }) => {
     await recordHamper(page)
-    await page.getByRole('tab', { name: 'Wins' }).click()
+    await openTab(page, 'Wins')
     const row = await page
         .getByRole('button', { name: /^Hamper/ })
         .boundingBox()
@@ -47,7 +39,7 @@ test('a swipe deletes a win after a confirmation', async ({ page }) => {
     await page.mouse.move(row.x - 10, row.y + 200)
     await page.mouse.up()
     await page.getByText('Delete', { exact: true }).click()
-    await page.getByRole('button', { name: 'Delete' }).click()
+    await pressButton(page, 'Delete')
 
     await expect(page.getByText('No wins yet')).toBeVisible()
 })

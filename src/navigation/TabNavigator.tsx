@@ -70,6 +70,7 @@ const TabNavigator: React.FC = () => {
                     tabBarIcon: createTabIcon('link-variant'),
                     tabBarBadge: formatBadge(dueLinkCount),
                     tabBarBadgeStyle: {
+                        end: -12,
                         color: colors.onFill,
                         fontFamily: FONT_FAMILIES.bold,
                     },

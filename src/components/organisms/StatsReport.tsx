@@ -46,17 +46,6 @@ const StatsReport: React.FC = () => {
             {activeRange && loggedDays.length > 0 && (
                 <EntryChart chart={computeChart(loggedDays, activeRange)} />
             )}
-            {topPrize && (
-                <View>
-                    <SectionHeader title="Top prize" />
-                    <Card>
-                        <WinSummary
-                            win={topPrize}
-                            dateText={formatLongDay(topPrize.dayDate)}
-                        />
-                    </Card>
-                </View>
-            )}
             {categories.length === 0 ? (
                 <InlineNote text="Nothing was logged in this period. Try a longer one." />
             ) : (
@@ -70,6 +59,17 @@ const StatsReport: React.FC = () => {
                                 overallTotals={stats}
                             />
                         ))}
+                    </Card>
+                </View>
+            )}
+            {topPrize && (
+                <View>
+                    <SectionHeader title="Top prize" />
+                    <Card>
+                        <WinSummary
+                            win={topPrize}
+                            dateText={formatLongDay(topPrize.dayDate)}
+                        />
                     </Card>
                 </View>
             )}
