@@ -69,6 +69,10 @@ export const createTestNetwork = (server: Transport) => {
         /** Applies each of `nextInterceptors` to one request, in order. */
         interceptNext: (path: string, ...nextInterceptors: Interceptor[]) =>
             singleUseInterceptors.set(path, nextInterceptors),
+        clearInterceptors: () => {
+            interceptors.clear()
+            singleUseInterceptors.clear()
+        },
         clearRequests: () => requests.splice(0),
         getPaths: () => requests.map(({ config }) => config.url),
         getRequests: (path: string) =>
