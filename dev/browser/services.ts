@@ -3,9 +3,8 @@ import noop from 'lodash/noop'
 import fanfareUrl from '../../assets/sounds/fanfare.wav'
 import tapUrl from '../../assets/sounds/tap.wav'
 import type { LifecycleService, LinkingService } from '../../src/types/device'
-import type { TokenStorage } from '../../src/types/network'
+import type { ConnectivityService, TokenStorage } from '../../src/types/network'
 import type { PlatformServices } from '../panel/devServices'
-import { FakeConnectivity } from '../stand-ins/fakeConnectivity'
 import { FakeReminders } from '../stand-ins/fakeReminders'
 import BrowserDatePicker from './BrowserDatePicker'
 import { browserFiles } from './files'
@@ -13,6 +12,21 @@ import { browserTransport } from './transport'
 
 const SOUND_URLS = { tap: tapUrl, fanfare: fanfareUrl }
 const TOKENS_KEY = 'tokens'
+
+const connectivity: ConnectivityService = {
+    onChange: listener => {
+        const reportState = (): void => listener(navigator.onLine)
+        const controller = new AbortController()
+        window.addEventListener('online', reportState, {
+            signal: controller.signal,
+        })
+        window.addEventListener('offline', reportState, {
+            signal: controller.signal,
+        })
+        reportState()
+        return () => controller.abort()
+    },
+}
 
 const lifecycle: LifecycleService = {
     onChange: listener => {
@@ -44,7 +58,7 @@ const tokenStorage: TokenStorage = {
 
 export const browserServices: PlatformServices = {
     clipboard: { readText: () => navigator.clipboard.readText() },
-    connectivity: new FakeConnectivity(),
+    connectivity,
     DatePicker: BrowserDatePicker,
     files: browserFiles,
     haptics: { triggerHaptic: noop },

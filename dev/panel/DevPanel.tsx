@@ -12,6 +12,7 @@ import { SPACING } from '../../src/theme/metrics'
 import type { HistorySize } from '../generateHistory'
 import ButtonRow from './ButtonRow'
 import type { DevSettings } from './devSettings'
+import NetworkSwitches from './NetworkSwitches'
 
 const MS_PER_HOUR = 60 * 60 * 1000
 
@@ -109,6 +110,7 @@ const DevPanel: React.FC<DevPanelProps> = ({
                     }
                 />
             </Card>
+            <NetworkSwitches settings={settings} onChange={onChange} />
             <ButtonRow
                 label="Add generated history"
                 valuesByLabel={HISTORY_SIZES}

@@ -3,6 +3,7 @@ import { AdjustableClock } from '../stand-ins/adjustableClock'
 import { createEmitter } from '../stand-ins/emitter'
 import { FakeBilling } from '../stand-ins/fakeBilling'
 import { type DevSettings, updateDevSettings } from './devSettings'
+import { createSwitchedNetwork } from './switchedNetwork'
 
 /** What differs between the phone and the browser. */
 export type PlatformServices = Omit<Services, 'billing' | 'clock'>
@@ -19,6 +20,7 @@ export const createDevServices = (
 ): DevServices => {
     const clock = new AdjustableClock()
     const billing = new FakeBilling(clock)
+    const network = createSwitchedNetwork(platformServices)
     const lifecycleChanges = createEmitter<boolean>()
     let isNotificationDenied = false
 
@@ -31,6 +33,8 @@ export const createDevServices = (
             ...platformServices,
             billing,
             clock,
+            connectivity: network.connectivity,
+            transport: network.transport,
             lifecycle: { onChange: lifecycleChanges.addListener },
             reminders: {
                 scheduleReminder: time => reminders.scheduleReminder(time),
@@ -40,6 +44,7 @@ export const createDevServices = (
             },
         },
         applySettings: settings => {
+            network.applySettings(settings)
             clock.offsetMs = settings.clockOffsetMs
             billing.outcome = settings.billingOutcome
             billing.subscription = settings.subscription

@@ -14,6 +14,11 @@ export interface DevSettings {
     billingOutcome: BillingOutcome
     subscription: Subscription
     isNotificationDenied: boolean
+    isAirplaneMode: boolean
+    isFakeServer: boolean
+    isServerFailing: boolean
+    isServerRefusing: boolean
+    serverDelay: 'none' | 'slow' | 'timeout'
 }
 
 const DEV_SETTINGS_DOCUMENT: Document<DevSettings> = {
@@ -23,6 +28,11 @@ const DEV_SETTINGS_DOCUMENT: Document<DevSettings> = {
         billingOutcome: 'active',
         subscription: { status: 'none' },
         isNotificationDenied: false,
+        isAirplaneMode: false,
+        isFakeServer: false,
+        isServerFailing: false,
+        isServerRefusing: false,
+        serverDelay: 'none',
     },
 }
 

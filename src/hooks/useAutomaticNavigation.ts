@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { useStore } from 'react-redux'
 import { selectIsForeground } from '../store/calendar/slice'
 import { selectIsQueueActive } from '../store/linkQueue/selectors'
 import { selectIsPlanChoiceDue } from '../store/plan/selectors'
-import type { RootState } from '../store/types'
-import { useAppSelector } from './useAppStore'
+import { useAppSelector, useAppStore } from './useAppStore'
 
 /** Opens the screens that follow from stored state rather than from a tap. */
 export const useAutomaticNavigation = (): void => {
     const navigation = useNavigation()
-    const store = useStore<RootState>()
+    const store = useAppStore()
     const isForeground = useAppSelector(selectIsForeground)
     const isQueueActive = useAppSelector(selectIsQueueActive)
 

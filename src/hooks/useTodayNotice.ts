@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Notice } from '../components/molecules/NoticeStrip'
+import { selectIsSignedIn } from '../store/account/slice'
+import { selectHasRecords } from '../store/backup/queueSelectors'
+import { selectIsBackupOn } from '../store/backup/selectors'
+import { selectBackupNotice } from '../store/backup/statusSelectors'
+import { dismissBackupNotice } from '../store/backup/thunks'
 import {
     dayPicked,
     selectIsPastDayShown,
     selectToday,
 } from '../store/calendar/slice'
 import { selectLinkBannerText } from '../store/links/selectors'
+import { BACKUP_NOTICE_TEXTS } from '../text/backup'
 import { useAppDispatch, useAppSelector } from './useAppStore'
+import { useSaveChange } from './useSaveChange'
 
 const UNDO_HINT: Notice = {
     icon: 'gesture-tap',
@@ -40,9 +47,55 @@ const useLinkBanner = (): Notice | null => {
     }
 }
 
+const useBackupNotice = (): (Notice & { isUrgent: boolean }) | null => {
+    const navigation = useNavigation()
+    const saveChange = useSaveChange()
+    const reason = useAppSelector(selectBackupNotice)
+    if (reason === null) {
+        return null
+    }
+    return {
+        icon: 'cloud-off-outline',
+        text: BACKUP_NOTICE_TEXTS[reason],
+        isUrgent: reason !== 'off',
+        onPress: () =>
+            reason === 'signInAgain'
+                ? navigation.navigate('SignIn', {})
+                : navigation.navigate('PlanAccount'),
+        onDismiss: () => saveChange(dismissBackupNotice()),
+    }
+}
+
+const useRestoreNotice = (): Notice | null => {
+    const navigation = useNavigation()
+    const isSignedIn = useAppSelector(selectIsSignedIn)
+    const isInUse = useAppSelector(
+        state => selectHasRecords(state) || selectIsBackupOn(state),
+    )
+    if (isInUse) {
+        return null
+    }
+    return {
+        icon: 'cloud-download-outline',
+        text: 'New phone? Restore my backup',
+        onPress: () =>
+            navigation.navigate(isSignedIn ? 'Restore' : 'SignIn', {}),
+    }
+}
+
 /** Chooses the one notice above the tiles. */
 export const useTodayNotice = (): Notice => {
     const pastDayNotice = usePastDayNotice()
     const linkBanner = useLinkBanner()
-    return pastDayNotice ?? linkBanner ?? UNDO_HINT
+    const backupNotice = useBackupNotice()
+    const restoreNotice = useRestoreNotice()
+    const urgentNotice = backupNotice?.isUrgent ? backupNotice : null
+    return (
+        pastDayNotice ??
+        urgentNotice ??
+        linkBanner ??
+        backupNotice ??
+        restoreNotice ??
+        UNDO_HINT
+    )
 }

@@ -56,3 +56,10 @@ export const formatDayHeading = (dayDate: DayDate, today: DayDate): string => {
 /** "January 2027" */
 export const formatMonth = (month: Month): string =>
     dayjs(month).format('MMMM YYYY')
+
+/** "today at 14:05" or "7 Jan at 14:05", in local time. */
+export const formatInstant = (instant: Instant, today: DayDate): string => {
+    const time = dayjs(instant)
+    const dayDate = toDayDate(time)
+    return `${dayDate === today ? 'today' : formatShortDay(dayDate, today)} at ${time.format('HH:mm')}`
+}

@@ -4,6 +4,7 @@ import { useAppSelector } from '../hooks/useAppStore'
 import { useBillingUpdates } from '../hooks/useBillingUpdates'
 import { useClockUpdates } from '../hooks/useClockUpdates'
 import { useReminderRenewal } from '../hooks/useReminderRenewal'
+import { useSync } from '../hooks/useSync'
 import { selectIsConfettiVisible } from '../store/celebration/slice'
 import RootNavigator from './RootNavigator'
 
@@ -13,6 +14,7 @@ const LoadedApp: React.FC = () => {
     useBillingUpdates()
     useClockUpdates()
     useReminderRenewal()
+    useSync()
 
     return (
         <>

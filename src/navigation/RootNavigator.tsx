@@ -6,9 +6,12 @@ import DueLinkQueueScreen from '../screens/DueLinkQueueScreen'
 import ExportScreen from '../screens/ExportScreen'
 import HelpScreen from '../screens/HelpScreen'
 import LinkFormScreen from '../screens/LinkFormScreen'
+import PasswordResetScreen from '../screens/PasswordResetScreen'
 import PlanAccountScreen from '../screens/PlanAccountScreen'
 import PlanChoiceScreen from '../screens/PlanChoiceScreen'
+import RestoreScreen from '../screens/RestoreScreen'
 import SettingsScreen from '../screens/SettingsScreen'
+import SignInScreen from '../screens/SignInScreen'
 import WinFormScreen from '../screens/WinFormScreen'
 import { createNavigationTheme } from '../theme/navigationTheme'
 import type { RootStackParamList } from '../types/navigation'
@@ -57,6 +60,25 @@ const RootNavigator: React.FC = () => {
                     name="PlanAccount"
                     component={PlanAccountScreen}
                     options={{ title: 'Plan & account' }}
+                />
+                <Stack.Screen
+                    name="SignIn"
+                    component={SignInScreen}
+                    options={({ route }) => ({
+                        title: route.params.isNewAccount
+                            ? 'Create account'
+                            : 'Sign in',
+                    })}
+                />
+                <Stack.Screen
+                    name="PasswordReset"
+                    component={PasswordResetScreen}
+                    options={{ title: 'Forgotten password' }}
+                />
+                <Stack.Screen
+                    name="Restore"
+                    component={RestoreScreen}
+                    options={{ title: 'Your backup' }}
                 />
                 <Stack.Screen
                     name="PlanChoice"

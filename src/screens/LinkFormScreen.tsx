@@ -1,7 +1,7 @@
 import React from 'react'
 import { useForm } from 'react-hook-form'
 import DeleteRecordButton from '../components/molecules/DeleteRecordButton'
-import SaveButton from '../components/molecules/SaveButton'
+import SubmitButton from '../components/molecules/SubmitButton'
 import LinkFormFields from '../components/organisms/LinkFormFields'
 import StackScreenLayout from '../components/organisms/StackScreenLayout'
 import { useAppSelector } from '../hooks/useAppStore'
@@ -36,7 +36,11 @@ const LinkFormScreen: React.FC<RootScreenProps<'LinkForm'>> = ({ route }) => {
     return (
         <StackScreenLayout
             footer={
-                <SaveButton errors={form.formState.errors} onPress={saveLink} />
+                <SubmitButton
+                    label="Save"
+                    formState={form.formState}
+                    onPress={saveLink}
+                />
             }>
             <LinkFormFields form={form} link={link} />
             {link && (

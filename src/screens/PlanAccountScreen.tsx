@@ -1,4 +1,7 @@
 import React from 'react'
+import PrivacyButton from '../components/molecules/PrivacyButton'
+import AccountCards from '../components/organisms/AccountCards'
+import BackupCard from '../components/organisms/BackupCard'
 import CurrentPlanCard from '../components/organisms/CurrentPlanCard'
 import PremiumOffer from '../components/organisms/PremiumOffer'
 import StackScreenLayout from '../components/organisms/StackScreenLayout'
@@ -10,7 +13,10 @@ const PlanAccountScreen: React.FC = () => {
     return (
         <StackScreenLayout>
             <CurrentPlanCard />
+            <BackupCard />
             {tier !== 'premium' && <PremiumOffer />}
+            <AccountCards />
+            <PrivacyButton />
         </StackScreenLayout>
     )
 }

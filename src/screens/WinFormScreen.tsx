@@ -1,7 +1,7 @@
 import React from 'react'
 import { useForm } from 'react-hook-form'
 import DeleteRecordButton from '../components/molecules/DeleteRecordButton'
-import SaveButton from '../components/molecules/SaveButton'
+import SubmitButton from '../components/molecules/SubmitButton'
 import StackScreenLayout from '../components/organisms/StackScreenLayout'
 import WinFormFields from '../components/organisms/WinFormFields'
 import { useAppSelector } from '../hooks/useAppStore'
@@ -45,7 +45,11 @@ const WinFormScreen: React.FC<RootScreenProps<'WinForm'>> = ({ route }) => {
     return (
         <StackScreenLayout
             footer={
-                <SaveButton errors={form.formState.errors} onPress={saveWin} />
+                <SubmitButton
+                    label="Save"
+                    formState={form.formState}
+                    onPress={saveWin}
+                />
             }>
             <WinFormFields form={form} isCategoryRequired={!win?.imported} />
             {win && (

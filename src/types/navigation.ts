@@ -21,6 +21,9 @@ export type RootStackParamList = {
     DueLinkQueue: undefined
     PlanAccount: undefined
     PlanChoice: undefined
+    SignIn: { isBackupRequested?: boolean; isNewAccount?: boolean }
+    PasswordReset: { email: string }
+    Restore: { isBackupRequested?: boolean }
     Export: undefined
     Settings: undefined
     Help: undefined
