@@ -36,6 +36,7 @@ const AppButton: React.FC<AppButtonProps> = ({
             disabled={disabled || isLoading}
             style={[
                 styles.button,
+                variant !== 'text' && styles.wide,
                 variant === 'filled' && { backgroundColor: colors[color] },
                 variant === 'outlined' && [
                     styles.outlined,
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.sm,
         borderRadius: RADIUS.pill,
     },
+    wide: { minWidth: 120 },
     outlined: { borderWidth: 1.5 },
     label: { flexShrink: 1, textAlign: 'center' },
 })

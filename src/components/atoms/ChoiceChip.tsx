@@ -13,6 +13,7 @@ interface ChoiceChipProps {
     onPress: () => void
     /** Adds this category's icon before the label. */
     category?: CategoryId
+    isStretched: boolean
 }
 
 const ChoiceChip: React.FC<ChoiceChipProps> = ({
@@ -20,6 +21,7 @@ const ChoiceChip: React.FC<ChoiceChipProps> = ({
     isSelected,
     onPress,
     category,
+    isStretched,
 }) => {
     const { categoryColors, colors } = useTheme()
     const pillColors = isSelected
@@ -32,8 +34,13 @@ const ChoiceChip: React.FC<ChoiceChipProps> = ({
             aria-label={label}
             aria-checked={isSelected}
             onPress={onPress}
-            style={styles.target}>
-            <View style={[styles.pill, pillColors]}>
+            style={[styles.target, isStretched && styles.stretchedTarget]}>
+            <View
+                style={[
+                    styles.pill,
+                    isStretched && styles.stretchedPill,
+                    pillColors,
+                ]}>
                 {category && (
                     <CategoryGlyph
                         category={category}
@@ -71,6 +78,8 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.pill,
         borderWidth: 1,
     },
+    stretchedTarget: { flexGrow: 1 },
+    stretchedPill: { paddingHorizontal: SPACING.xs },
     label: { flexShrink: 1 },
 })
 

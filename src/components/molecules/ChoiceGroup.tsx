@@ -1,6 +1,7 @@
 import React from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Choice } from '../../models/choice'
+import { SPACING } from '../../theme/metrics'
 import ChoiceChip from '../atoms/ChoiceChip'
 
 interface ChoiceGroupProps<Value extends string> {
@@ -8,6 +9,8 @@ interface ChoiceGroupProps<Value extends string> {
     choices: Choice<Value>[]
     value: Value | null
     onChange: (value: Value) => void
+    /** Shares the row's width between the chips. */
+    isStretched?: boolean
 }
 
 const ChoiceGroup = <Value extends string>({
@@ -15,6 +18,7 @@ const ChoiceGroup = <Value extends string>({
     choices,
     value,
     onChange,
+    isStretched = false,
 }: ChoiceGroupProps<Value>): React.ReactElement => (
     <View role="radiogroup" aria-label={label} style={styles.group}>
         {choices.map(choice => (
@@ -22,6 +26,7 @@ const ChoiceGroup = <Value extends string>({
                 key={choice.value}
                 label={choice.label}
                 category={choice.category}
+                isStretched={isStretched}
                 isSelected={choice.value === value}
                 onPress={() => onChange(choice.value)}
             />
@@ -30,7 +35,7 @@ const ChoiceGroup = <Value extends string>({
 )
 
 const styles = StyleSheet.create({
-    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 })
 
 export default ChoiceGroup

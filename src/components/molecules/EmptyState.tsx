@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
         padding: SPACING.xl,
     },
     circle: { padding: SPACING.xl, borderRadius: RADIUS.pill },
-    text: { textAlign: 'center' },
+    text: { maxWidth: '100%', textAlign: 'center' },
 })
 
 export default EmptyState

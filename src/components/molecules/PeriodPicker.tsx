@@ -26,6 +26,7 @@ const PeriodPicker: React.FC<PeriodPickerProps> = ({
         <View>
             <ChoiceGroup
                 label="Period"
+                isStretched
                 choices={choices}
                 value={kind}
                 onChange={nextKind => onChange({ kind: nextKind, offset: 0 })}

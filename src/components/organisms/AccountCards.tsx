@@ -22,7 +22,7 @@ const AccountCards: React.FC = () => {
         <ListRow
             icon="logout"
             title="Sign out"
-            description={account.email}
+
             trailing={null}
             disabled={isPending}
             onPress={confirmSignOut}

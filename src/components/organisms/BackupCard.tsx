@@ -54,6 +54,7 @@ const BackupCard: React.FC = () => {
             {account && (
                 <View style={styles.details}>
                     <RestoreProgress />
+                    <InlineNote icon="account-outline" text={account.email} />
                     <InlineNote
                         icon="clock-outline"
                         text={`Last backup: ${lastBackupAt ? formatInstant(lastBackupAt, today) : 'none yet'}`}
