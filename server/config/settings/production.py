@@ -1,5 +1,7 @@
 """The default settings. A process does not start while a required variable is missing."""
 
+import ssl
+
 from .base import *
 from .environment import (
     build_database_settings,
@@ -36,6 +38,9 @@ CHANNEL_LAYERS = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
+if REDIS_URL.startswith("rediss:"):
+    # Unlike the cache and the channel layer, Celery verifies no certificate by default.
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "max_retries": 0,
     "socket_connect_timeout": 1,

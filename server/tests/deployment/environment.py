@@ -1,10 +1,15 @@
 import os
 import secrets
 
+# What Python and libpq need. A developer's own S3_BUCKET, for example, must not be inherited.
+INHERITED_PREFIXES = ("HOME", "LD_", "PATH", "PG")
+
 
 def build_production_environment(storage_directory, database_url, redis_port, smtp_port):
-    """The variables of a production process. Only PostgreSQL's own are inherited."""
-    inherited = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    """The variables of a production process, whose services are all on this machine."""
+    inherited = {
+        name: value for name, value in os.environ.items() if name.startswith(INHERITED_PREFIXES)
+    }
     return inherited | {
         "ALLOWED_HOSTS": "127.0.0.1",
         "DATABASE_URL": database_url,

@@ -7,28 +7,30 @@ from config import celery_app
 from tests.deployment.environment import build_production_environment
 from tests.deployment.processes import find_free_port
 
+DEPLOY_CHECK = ["check", "--deploy", "--fail-level", "WARNING"]
+
 
 @pytest.fixture
-def run_deploy_check(settings, tmp_path):
-    """Runs `check --deploy` with the default settings. It connects to no service."""
+def run_command(settings, tmp_path):
+    """Runs manage.py with the default settings and with `changes` to a valid environment."""
     environment = build_production_environment(
         tmp_path, settings.DATABASE_URL, find_free_port(), find_free_port()
     )
 
-    def run_check(**changes):
+    def run_manage(arguments, **changes):
         return subprocess.run(
-            [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],
+            [sys.executable, "manage.py", *arguments],
             cwd=settings.BASE_DIR,
             env=environment | changes,
             capture_output=True,
             text=True,
         )
 
-    return run_check
+    return run_manage
 
 
-def test_deploy_check_passes_without_warnings(run_deploy_check):
-    result = run_deploy_check()
+def test_deploy_check_passes_without_warnings(run_command):
+    result = run_command(DEPLOY_CHECK)
 
     assert (result.returncode, result.stderr) == (0, "")
 
@@ -47,11 +49,21 @@ def test_deploy_check_passes_without_warnings(run_deploy_check):
         ("STORAGE_DIRECTORY", ""),
     ],
 )
-def test_production_refuses_to_start_and_names_the_variable(run_deploy_check, name, value):
-    result = run_deploy_check(**{name: value})
+def test_production_refuses_to_start_and_names_the_variable(run_command, name, value):
+    result = run_command(DEPLOY_CHECK, **{name: value})
 
     assert result.returncode == 1
     assert name in result.stderr.splitlines()[-1]
+
+
+def test_celery_verifies_the_certificate_of_redis(run_command):
+    script = "from config import celery_app; print(celery_app.connection_for_write().ssl)"
+
+    result = run_command(
+        ["shell", "-c", script], REDIS_URL=f"rediss://127.0.0.1:{find_free_port()}"
+    )
+
+    assert "CERT_REQUIRED" in result.stdout
 
 
 def test_beat_schedule_names_registered_tasks(settings):
