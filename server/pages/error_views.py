@@ -7,7 +7,7 @@ from core.errors import ApiError, ErrorCode
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
-    error = ApiError(ErrorCode.INVALID_REQUEST, "The request's Host header or body is invalid.")
+    error = ApiError(ErrorCode.INVALID_REQUEST, "The Host header, query or body is invalid.")
     return render_error(request, error, "pages/error.html")
 
 

@@ -47,6 +47,16 @@ def test_push_stores_an_event_once_when_the_batch_repeats_it(phone):
     assert phone.restore_records()["entryEvents"] == [event]
 
 
+def test_push_that_overlaps_the_backup_adds_only_the_new_events(phone, second_phone):
+    events = EventFactory.build_batch(12)
+    phone.push_records(events[:10])
+
+    for _ in range(2):
+        second_phone.push_records([*events[:3], events[10], *events[3:5], events[11], events[5]])
+
+    assert second_phone.restore_records()["entryEvents"] == events
+
+
 def test_push_never_changes_a_stored_event(phone):
     event = EventFactory()
     phone.push_records([event])

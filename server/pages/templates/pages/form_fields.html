@@ -14,7 +14,7 @@
             <p class="hint" id="{{ field.auto_id }}_helptext">{{ field.help_text }}</p>
         {% endif %}
         {% if field.errors %}
-            <p class="error" id="{{ field.auto_id }}_error" role="alert">{{ field.errors|join:" " }}</p>
+            <p class="error" id="{{ field.auto_id }}_error" role="alert">{{ field.errors.0 }}</p>
         {% endif %}
     </div>
 {% endfor %}
