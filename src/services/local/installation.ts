@@ -4,14 +4,9 @@ import type { Database } from './database'
 const INSTALLATION_KEY = 'installation'
 const FORMAT_VERSION = 1
 
-interface StoredInstallation {
+export interface Installation {
     formatVersion: number
     firstLaunchAt: Instant
-}
-
-export interface Installation {
-    firstLaunchAt: Instant
-    isFirstLaunch: boolean
 }
 
 export class UnsupportedFormatError extends Error {}
@@ -22,22 +17,22 @@ export const openInstallation = (
     now: Date,
 ): Promise<Installation> =>
     database.runTransaction(async transaction => {
-        const stored = await transaction.readValue<StoredInstallation | null>(
+        const stored = await transaction.readValue<Installation | null>(
             INSTALLATION_KEY,
             null,
         )
         if (stored === null) {
-            const firstLaunchAt = now.toISOString()
-            transaction.writeValue(INSTALLATION_KEY, {
+            const installation = {
                 formatVersion: FORMAT_VERSION,
-                firstLaunchAt,
-            })
-            return { firstLaunchAt, isFirstLaunch: true }
+                firstLaunchAt: now.toISOString(),
+            }
+            transaction.writeValue(INSTALLATION_KEY, installation)
+            return installation
         }
         if (stored.formatVersion !== FORMAT_VERSION) {
             throw new UnsupportedFormatError(
                 `Stored formatVersion is ${stored.formatVersion}; expected ${FORMAT_VERSION}.`,
             )
         }
-        return { firstLaunchAt: stored.firstLaunchAt, isFirstLaunch: false }
+        return stored
     })
