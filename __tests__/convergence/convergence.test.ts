@@ -16,7 +16,7 @@ import { getLabel } from './recordKinds'
 import { settleSystem, startSystem, type System } from './system'
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 0)
-const SEED_COUNT = Number(process.env.SEED_COUNT ?? 100)
+const SEED_COUNT = Number(process.env.SEED_COUNT ?? 150)
 const TIMEOUT_MS = 300_000 + SEED_COUNT * 2000
 
 // Sequential ids make a seed repeat exactly.
