@@ -73,6 +73,17 @@ describe('cancelReminder', () => {
 })
 
 describe('requestPermission', () => {
+    it('does not ask again when the permission is granted', async () => {
+        notifee.getNotificationSettings.mockResolvedValue({
+            authorizationStatus: AuthorizationStatus.AUTHORIZED,
+        })
+        notifee.requestPermission.mockClear()
+
+        await reminders.requestPermission()
+
+        expect(notifee.requestPermission).not.toHaveBeenCalled()
+    })
+
     it.each([
         [true, 'AUTHORIZED', false],
         [true, 'PROVISIONAL', false],
@@ -82,6 +93,9 @@ describe('requestPermission', () => {
     ])(
         'resolves to %s for status %s with isChannelBlocked %s',
         async (expected, status, isChannelBlocked) => {
+            notifee.getNotificationSettings.mockResolvedValue({
+                authorizationStatus: AuthorizationStatus.DENIED,
+            })
             notifee.requestPermission.mockResolvedValue({
                 authorizationStatus: AuthorizationStatus[status],
             })

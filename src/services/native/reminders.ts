@@ -4,6 +4,7 @@ import notifee, {
     RepeatFrequency,
     TriggerType,
     type Notification,
+    type NotificationSettings,
 } from '@notifee/react-native'
 import dayjs from 'dayjs'
 import { addDays, toDayDate } from '../../models/day'
@@ -37,6 +38,9 @@ const getNextTimestamp = (time: TimeOfDay): number => {
     return dayjs(`${dayDate}T${time}`).valueOf()
 }
 
+const isAuthorized = (settings: NotificationSettings): boolean =>
+    settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED
+
 export const reminders: ReminderService = {
     // Android repeats every 24 hours, so after a clock change the reminder is an
     // hour out until it is scheduled again.
@@ -58,11 +62,12 @@ export const reminders: ReminderService = {
     cancelReminder: () => notifee.cancelNotification(NOTIFICATION_ID),
 
     async requestPermission() {
-        const { authorizationStatus } = await notifee.requestPermission()
+        // On Android a request pauses and resumes the app even when it is already
+        // granted, and the app renews its reminder on each resume.
+        const isGranted =
+            isAuthorized(await notifee.getNotificationSettings()) ||
+            isAuthorized(await notifee.requestPermission())
         // An Android user can allow the app's notifications but block this channel.
-        return (
-            authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
-            !(await notifee.isChannelBlocked(CHANNEL_ID))
-        )
+        return isGranted && !(await notifee.isChannelBlocked(CHANNEL_ID))
     },
 }
