@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
 import ConfirmationProvider from './src/components/organisms/ConfirmationProvider'
+import DialogHost from './src/components/organisms/DialogHost'
 import SnackbarProvider from './src/components/organisms/SnackbarProvider'
 import { ServicesContext } from './src/context/servicesContext'
 import { useTheme } from './src/hooks/useTheme'
@@ -35,11 +36,13 @@ const App: React.FC<AppProps> = ({ services }) => {
                     <SafeAreaProvider>
                         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
                             <PaperProvider theme={paperTheme}>
-                                <SnackbarProvider>
-                                    <ConfirmationProvider>
-                                        <AppContent />
-                                    </ConfirmationProvider>
-                                </SnackbarProvider>
+                                <DialogHost>
+                                    <SnackbarProvider>
+                                        <ConfirmationProvider>
+                                            <AppContent />
+                                        </ConfirmationProvider>
+                                    </SnackbarProvider>
+                                </DialogHost>
                             </PaperProvider>
                         </ErrorBoundary>
                     </SafeAreaProvider>

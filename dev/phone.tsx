@@ -7,7 +7,7 @@ import DevApp, { openDevPanel } from './panel/DevApp'
 import { createDevServices } from './panel/devServices'
 
 const devServices = createDevServices(
-    createNativeServices(API_URL ?? 'http://localhost:8000'),
+    createNativeServices(API_URL || 'http://localhost:8000'),
 )
 
 DevSettings.addMenuItem('Luckpenny dev panel', openDevPanel)

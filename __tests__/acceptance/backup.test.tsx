@@ -19,6 +19,7 @@ import { getDayTotal, tapTile } from '../support/today'
 import {
     entryEventFactory,
     linkFactory,
+    TODAY,
     winFactory,
 } from '../test-data/records'
 
@@ -63,8 +64,12 @@ describe('a reinstall, a sign-in and a restore', () => {
     beforeEach(async () => {
         const backup = await createServerWithBackup({
             events: entryEventFactory.buildList(3),
-            wins: [winFactory.build({ item: 'Hamper' })],
-            links: [linkFactory.build({ title: 'Spa draw' })],
+            wins: [
+                winFactory.build({ item: 'Hamper', deliveryStatus: 'pending' }),
+            ],
+            links: [
+                linkFactory.build({ title: 'Spa draw', skippedDate: TODAY }),
+            ],
         })
         previousServices = backup.services
         services = createTestServices(backup.server)

@@ -37,6 +37,14 @@ describe('describeSchedule', () => {
     it.each([
         [{ closingDate: TODAY }, 'Closes today'],
         [{ startDate: YESTERDAY }, 'Yesterday'],
+        [
+            {
+                lastEnteredDate: YESTERDAY,
+                skippedDate: TODAY,
+                closingDate: TODAY,
+            },
+            'Closes today',
+        ],
         [{ startDate: '2028-02-01' }, '1 Feb 2028'],
         [
             {

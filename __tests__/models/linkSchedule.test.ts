@@ -40,6 +40,7 @@ describe('getNextDueDate', () => {
                 dayDateArbitrary,
                 (recurrence, lastEnteredDate) => {
                     const link = linkFactory.build({
+                        startDate: lastEnteredDate,
                         recurrence,
                         lastEnteredDate,
                     })
@@ -81,6 +82,11 @@ describe('getLinkStatus', () => {
             'was skipped yesterday',
             { startDate: '2027-01-01', skippedDate: YESTERDAY },
             'dueToday',
+        ],
+        [
+            'was entered last year and starts again in December',
+            { lastEnteredDate: '2026-12-24', startDate: '2027-12-01' },
+            'upcoming',
         ],
         ['is archived', { startDate: YESTERDAY, archived: true }, 'paused'],
     ])('of a link that %s', (_description, fields, expectedStatus) => {

@@ -92,6 +92,14 @@ describe('parseAppUrl', () => {
         })
     })
 
+    it('decodes form-encoded values and ignores other parameters', () => {
+        expect(
+            parseAppUrl(
+                'luckpenny://links/new?title=Win+a+car&url=https%3A%2F%2Fexample.com&x=1',
+            ),
+        ).toMatchObject({ title: 'Win a car', url: 'https://example.com' })
+    })
+
     it('ignores an unknown path', () => {
         expect(parseAppUrl('luckpenny://links/newer')).toBeNull()
     })

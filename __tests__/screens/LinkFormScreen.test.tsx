@@ -52,7 +52,9 @@ describe('a new link', () => {
         await pressButton('Save')
 
         expect(
-            screen.getByText('Choose a day on or after the start date.'),
+            screen.getByRole('alert', {
+                name: 'Choose a day on or after the start date.',
+            }),
         ).toBeVisible()
     })
 
@@ -99,6 +101,19 @@ describe('Paste', () => {
         expect(screen.getByLabelText('Web address')).toHaveDisplayValue(
             'https://x.com/spa/status/1',
         )
+    })
+
+    it.each([
+        ['Win a hamper! https://example.com/win', 'Win a hamper!'],
+        ['https://www.example.com/win', 'example.com'],
+    ])('of %j suggests the title %j', async (text, expectedTitle) => {
+        const services = await openForm()
+        await fillField('Title', '')
+        services.clipboard.readText.mockResolvedValue(text)
+
+        await pressButton('Paste')
+
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue(expectedTitle)
     })
 
     it('says when the clipboard has no URL', async () => {

@@ -71,6 +71,18 @@ describe('Mark entered', () => {
         ])
     })
 
+    it('ignores a second tap that lands on the next row', async () => {
+        const services = await openLinks([
+            overdueLink,
+            linkFactory.build({ title: 'Next' }),
+        ])
+
+        await pressButton('Mark entered: Spa draw')
+        await pressButton('Mark entered: Next')
+
+        expect(await readStoredEvents(services.storage)).toHaveLength(1)
+    })
+
     it('logs on the real today while Today shows a past day', async () => {
         const services = await launchApp({ links: [overdueLink] })
         await pickDay(YESTERDAY)
@@ -115,6 +127,24 @@ describe('a link that was just marked entered', () => {
     })
 
     it('has its entry cancelled by an undo', async () => {
+        await pressButton('Undo')
+
+        expect(await readStoredEvents(services.storage)).toMatchObject([
+            { delta: 1 },
+            { delta: -1 },
+        ])
+    })
+
+    it('is due today after Not entered', async () => {
+        await pressButton('Spa draw')
+        await pressButton('Not entered after all')
+
+        expect(getSectionCounts()).toEqual({ 'Due today': 1 })
+    })
+
+    it('has its entry cancelled once by Not entered and then an undo', async () => {
+        await pressButton('Spa draw')
+        await pressButton('Not entered after all')
         await pressButton('Undo')
 
         expect(await readStoredEvents(services.storage)).toMatchObject([
@@ -168,7 +198,7 @@ describe('the menu of a link', () => {
 })
 
 describe('the list', () => {
-    it.each(['DRAW', 'spa.example'])('finds a link by %j', async query => {
+    it.each(['DRAW', 'www.spa.example'])('finds a link by %j', async query => {
         await openLinks([overdueLink, linkFactory.build()])
 
         await pressButton('Search links')

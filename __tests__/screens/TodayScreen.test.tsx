@@ -96,6 +96,7 @@ describe('undo', () => {
 
         await openTileMenu('Raffle')
         await pressButton('Undo one (−1)')
+        await pressButton('Close')
 
         expect(getTileCount('raffle')).toHaveTextContent('0')
     })
@@ -239,5 +240,22 @@ describe('Set count on a tile at 3', () => {
         expect(screen.getByRole('alert')).toHaveTextContent(
             'Enter a whole number from 0 to 999.',
         )
+    })
+})
+
+describe('Set count for a past day', () => {
+    it('changes that day even after Today has returned to today', async () => {
+        const services = await launchApp()
+        await pickDay(YESTERDAY)
+        await openTileMenu('Postal')
+        await pressButton('Set count')
+        await resumeAppAt(services, '2027-01-08T12:45')
+
+        await fillField('Postal entries', '5')
+        await pressButton('Save')
+
+        expect(
+            await readStoredEvents(services.storage, YESTERDAY),
+        ).toHaveLength(5)
     })
 })

@@ -108,8 +108,13 @@ describe('an empty form', () => {
 
         await pressButton('Save')
 
-        expect(screen.getByText('Say what you won.')).toBeVisible()
-        expect(screen.getByText('Choose how you entered.')).toBeVisible()
+        const messages = screen
+            .getAllByRole('alert')
+            .map(alert => alert.props.children)
+        expect(messages).toEqual([
+            'Say what you won.',
+            'Choose how you entered.',
+        ])
     })
 
     it('suggests an earlier promoter', async () => {
@@ -177,6 +182,17 @@ describe('an existing win', () => {
 
         expect(await readStoredWins(services.storage)).toMatchObject([
             { category: null, notes: 'Chipped' },
+        ])
+    })
+
+    it('can be given a status when it was imported without one', async () => {
+        const services = await openWin({ imported: true })
+
+        await selectChoice('Received')
+        await pressButton('Save')
+
+        expect(await readStoredWins(services.storage)).toMatchObject([
+            { deliveryStatus: 'received' },
         ])
     })
 

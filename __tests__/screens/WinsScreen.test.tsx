@@ -48,6 +48,14 @@ describe('the list', () => {
         expect(items).toEqual(['Prize A', 'Prize B', 'Prize C'])
     })
 
+    it('shows no total for a month whose values are all unknown', async () => {
+        await openWins([winFactory.build()])
+
+        expect(getMonthHeading('January 2027')).toHaveTextContent(
+            'January 2027',
+        )
+    })
+
     it('totals each month to the penny', async () => {
         await openWins(wins)
 
@@ -89,13 +97,13 @@ describe('deleting a win', () => {
 })
 
 describe('search', () => {
-    it.each(['HAMP', 'deli hamper', 'collect'])(
+    it.each(['HAMP', 'cafe hamper', 'pat’s', 'pats', 'collect'])(
         'finds a win by %j',
         async query => {
             await openWins([
                 winFactory.build({
                     item: 'Hamper',
-                    promoter: 'Local Deli',
+                    promoter: "Pat's Café",
                     notes: 'Collect by June',
                 }),
                 winFactory.build({ item: 'Mug' }),

@@ -157,8 +157,6 @@ describe('the notice on Today', () => {
 
         await pressAndWait('Add Website entry')
 
-        expect(
-            getButton('Backup is off: your cloud data was deleted'),
-        ).toBeVisible()
+        expect(getButton('Cloud data deleted. Backup is off')).toBeVisible()
     })
 })

@@ -26,9 +26,7 @@ describe('the end of the trial', () => {
     it('says on Today what will lock, three days before', async () => {
         await resumeAppAt(services, '2027-01-19T13:00')
 
-        expect(
-            screen.getByText('Backup and export lock in 3 days'),
-        ).toBeVisible()
+        expect(screen.getByText('Backup, export lock in 3 days')).toBeVisible()
     })
 
     it('offers the choice of plan', async () => {
@@ -87,6 +85,7 @@ describe('a purchase', () => {
         }
 
         await pressButton('Restore purchases')
+        await pressButton('Not now')
 
         expect(screen.getByText(/^Renews on 1 June 2027/)).toBeVisible()
     })

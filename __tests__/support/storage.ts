@@ -40,7 +40,10 @@ export const readStoredWins = (storage: KeyValueStorage) =>
 export const readStoredLinks = (storage: KeyValueStorage) =>
     loadRecords(createDatabase(storage), LINK_COLLECTION)
 
-export const failNextWrite = (storage: KeyValueStorage) =>
-    jest
-        .spyOn(storage, 'setMany')
-        .mockRejectedValueOnce(new Error('Disk is full.'))
+export const failNextWrite = (storage: KeyValueStorage) => {
+    // The app logs the failure.
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
+    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(
+        new Error('Disk is full.'),
+    )
+}

@@ -5,5 +5,8 @@ export interface SnackbarMessage {
     onUndo?: () => void
 }
 
+/** Replaces the current message. Null only hides it. */
+export type ShowSnackbar = (message: SnackbarMessage | null) => void
+
 export const [SnackbarContext, useShowSnackbar] =
-    createRequiredContext<(message: SnackbarMessage) => void>('SnackbarContext')
+    createRequiredContext<ShowSnackbar>('SnackbarContext')

@@ -12,7 +12,7 @@ export const useAutomaticNavigation = (): void => {
     const isForeground = useAppSelector(selectIsForeground)
     const isQueueActive = useAppSelector(selectIsQueueActive)
 
-    // Resumes a run that was interrupted when the phone killed the app.
+    // Resumes a queue that was interrupted when the phone killed the app.
     useEffect(() => {
         if (isQueueActive) {
             navigation.navigate('DueLinkQueue')

@@ -3,16 +3,19 @@ import type { CompLink } from '../models/link'
 import { formatCount, truncateText } from '../models/text'
 import {
     markLinkEntered,
+    markLinkNotEntered,
     undoLinkStep,
     updateLinks,
 } from '../store/links/thunks'
 import { useDeleteConfirmation } from './useDeleteConfirmation'
+import { useDoubleTapGuard } from './useDoubleTapGuard'
 import { useSaveChange } from './useSaveChange'
 
 const MAX_SNACKBAR_TITLE_LENGTH = 24
 
 interface LinkActions {
     markEntered(link: CompLink): void
+    markNotEntered(link: CompLink): void
     togglePaused(link: CompLink): void
     deleteLink(link: CompLink): void
     /** Deletes without a question, and offers an undo. */
@@ -25,7 +28,7 @@ export const useLinkActions = (): LinkActions => {
     const showSnackbar = useShowSnackbar()
 
     return {
-        markEntered: link =>
+        markEntered: useDoubleTapGuard((link: CompLink) =>
             saveChange(async dispatch => {
                 const step = await dispatch(markLinkEntered(link.id))
                 if (step !== null) {
@@ -35,6 +38,8 @@ export const useLinkActions = (): LinkActions => {
                     })
                 }
             }),
+        ),
+        markNotEntered: link => saveChange(markLinkNotEntered(link.id)),
         togglePaused: link =>
             saveChange(updateLinks([link.id], { archived: !link.archived })),
         deleteLink: async link => {

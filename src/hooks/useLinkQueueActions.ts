@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useRef } from 'react'
+import { useShowSnackbar } from '../context/snackbarContext'
 import type { LinkOutcome } from '../models/linkStep'
 import {
     selectCurrentLink,
@@ -7,10 +7,9 @@ import {
 } from '../store/linkQueue/selectors'
 import { advanceLinkQueue, startLinkQueue } from '../store/linkQueue/thunks'
 import type { AppThunk } from '../store/types'
+import { useDoubleTapGuard } from './useDoubleTapGuard'
 import { useOpenUrl } from './useOpenUrl'
 import { useSaveChange } from './useSaveChange'
-
-const DOUBLE_TAP_INTERVAL_MS = 400
 
 interface LinkQueueActions {
     startQueue(): void
@@ -22,24 +21,20 @@ export const useLinkQueueActions = (): LinkQueueActions => {
     const navigation = useNavigation()
     const openUrl = useOpenUrl()
     const saveChange = useSaveChange()
-    const isLockedRef = useRef(false)
+    const showSnackbar = useShowSnackbar()
 
-    const saveAndOpenLink = async (thunk: AppThunk): Promise<void> => {
-        // The second press of a double tap would mark a link that the user has not seen.
-        if (isLockedRef.current) {
-            return
-        }
-        isLockedRef.current = true
-        await saveChange(async (dispatch, getState) => {
+    const saveAndOpenLink = useDoubleTapGuard((thunk: AppThunk) =>
+        saveChange(async (dispatch, getState) => {
             await dispatch(thunk)
             const link = selectCurrentLink(getState())
             if (link && selectIsQueueActive(getState())) {
+                // An earlier snackbar would cover the queue's buttons.
+                showSnackbar(null)
                 navigation.navigate('DueLinkQueue')
                 openUrl(link.url)
             }
-        })
-        setTimeout(() => (isLockedRef.current = false), DOUBLE_TAP_INTERVAL_MS)
-    }
+        }),
+    )
 
     return {
         startQueue: () => saveAndOpenLink(startLinkQueue()),

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
 import { useRequestConfirmation } from '../context/confirmationContext'
+import { useShowSnackbar } from '../context/snackbarContext'
 import type { AppThunk } from '../store/types'
 import { useSaveChange } from './useSaveChange'
 
@@ -10,10 +11,11 @@ import { useSaveChange } from './useSaveChange'
  */
 export const useSaveAndClose = (
     isDirty: boolean,
-): ((thunk: AppThunk) => Promise<void>) => {
+): ((thunk: AppThunk, successText?: string) => Promise<void>) => {
     const navigation = useNavigation()
     const requestConfirmation = useRequestConfirmation()
     const saveChange = useSaveChange()
+    const showSnackbar = useShowSnackbar()
     const [isSaved, setIsSaved] = useState(false)
     // A ref, because the second press of a double tap can come before a render.
     const isLockedRef = useRef(false)
@@ -37,13 +39,16 @@ export const useSaveAndClose = (
         }
     }, [isSaved, navigation])
 
-    return async thunk => {
+    return async (thunk, successText) => {
         if (isLockedRef.current) {
             return
         }
         isLockedRef.current = true
         if (await saveChange(thunk)) {
             setIsSaved(true)
+            showSnackbar(
+                successText === undefined ? null : { text: successText },
+            )
         } else {
             isLockedRef.current = false
         }

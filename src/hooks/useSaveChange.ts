@@ -21,7 +21,8 @@ export const useSaveChange = (): SaveChange => {
             try {
                 await dispatch(thunk)
                 return true
-            } catch {
+            } catch (error) {
+                console.warn('A change was not stored.', error)
                 showSnackbar({ text: failureText })
                 return false
             }

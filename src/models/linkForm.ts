@@ -4,10 +4,19 @@ import { sanitizeText, truncateText, validateLength } from './text'
 import {
     addMissingScheme,
     findFirstUrl,
+    getHost,
     MAX_URL_LENGTH,
     parseHttpUrl,
     suggestCategory,
 } from './url'
+
+/** The words of `text` that are not addresses, or else the host of `url`. */
+export const suggestTitle = (text: string, url: string): string => {
+    const words = sanitizeText(text)
+        .split(/\s+/, MAX_TITLE_LENGTH)
+        .filter(word => findFirstUrl(word) === null)
+    return truncateText(words.join(' ') || getHost(url), MAX_TITLE_LENGTH)
+}
 
 /** `sharedText` and `sharedTitle` come from another app, and can be anything. */
 export const createLinkFormValues = (
@@ -18,7 +27,7 @@ export const createLinkFormValues = (
     const url =
         findFirstUrl(sharedText) ?? truncateText(sharedText, MAX_URL_LENGTH)
     return {
-        title: truncateText(sanitizeText(sharedTitle), MAX_TITLE_LENGTH),
+        title: suggestTitle(sharedTitle || sharedText, url),
         url,
         category: suggestCategory(url),
         recurrence: 'daily',

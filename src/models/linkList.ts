@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy'
 import { addDays, type DayDate, formatShortDay } from './day'
 import type { CompLink } from './link'
 import {
+    canEnterLink,
     getLinkStatus,
     getNextDueDate,
     isClosed,
@@ -9,7 +10,7 @@ import {
     LINK_STATUS_LABELS,
     type LinkStatus,
 } from './linkSchedule'
-import { filterByQuery } from './search'
+import { cacheSearchText, filterByQuery } from './search'
 import { sortByKey } from './sort'
 import { formatCount, formatInteger, type StatusText } from './text'
 import { getHost } from './url'
@@ -40,6 +41,10 @@ export const groupLinksByStatus = (
         }))
 }
 
+const getSearchText = cacheSearchText(
+    (link: CompLink) => `${link.title} ${getHost(link.url)}`,
+)
+
 export const searchLinkSections = (
     sections: LinkSection[],
     query: string,
@@ -47,11 +52,7 @@ export const searchLinkSections = (
     sections
         .map(({ key, data }) => ({
             key,
-            data: filterByQuery(
-                data,
-                query,
-                link => `${link.title} ${getHost(link.url)}`,
-            ),
+            data: filterByQuery(data, query, getSearchText),
         }))
         .filter(section => section.data.length > 0)
 
@@ -84,6 +85,15 @@ const formatDueDate = (dueDate: DayDate, today: DayDate): string => {
     return dayNames[dueDate] ?? formatShortDay(dueDate, today)
 }
 
+const describeDoneLink = (link: CompLink, today: DayDate): string => {
+    if (isClosed(link, today) && !isEnteredOneOff(link)) {
+        return 'Closed'
+    }
+    const isSkippedOnClosingDay =
+        link.skippedDate === today && canEnterLink(link, today)
+    return isSkippedOnClosingDay ? 'Closes today' : 'Entered'
+}
+
 /** When a link is next due, or why it is not. */
 export const describeSchedule = (
     link: CompLink,
@@ -91,10 +101,7 @@ export const describeSchedule = (
 ): StatusText => {
     const dueDate = getNextDueDate(link)
     if (dueDate === null || isClosed(link, today)) {
-        const isEntered =
-            isEnteredOneOff(link) ||
-            (link.lastEnteredDate !== null && !isClosed(link, today))
-        return { text: isEntered ? 'Entered' : 'Closed', isUrgent: false }
+        return { text: describeDoneLink(link, today), isUrgent: false }
     }
     if (link.archived) {
         return { text: 'Paused', isUrgent: false }

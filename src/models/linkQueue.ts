@@ -5,11 +5,11 @@ import type { LinkOutcome, LinkStep } from './linkStep'
 const MAX_UNDO_STEP_COUNT = 20
 
 /**
- * The progress of one run through the due links. The links that remain are not
+ * The progress through a day's due links. The links that remain are not
  * listed here: they are the ones that are still due.
  */
 export interface LinkQueue {
-    /** Null when no run is in progress. */
+    /** Null when the queue has not been started. */
     dayDate: DayDate | null
     /** Keeps the opened link on screen when a sync or a share adds one that sorts before it. */
     currentLinkId: string | null

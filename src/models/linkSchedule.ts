@@ -28,9 +28,12 @@ const getScheduledDate = ({
     if (lastEnteredDate === null) {
         return startDate
     }
-    return recurrence === 'oneoff'
-        ? null
-        : addInterval[recurrence](lastEnteredDate)
+    if (recurrence === 'oneoff') {
+        return null
+    }
+    const nextDate = addInterval[recurrence](lastEnteredDate)
+    // A yearly comp is reused by giving it a new start date.
+    return startDate > nextDate ? startDate : nextDate
 }
 
 /** Null when the link will not be due again. */

@@ -53,3 +53,11 @@ export const revertOutcome = (
         { [OUTCOME_FIELDS[step.outcome]]: step.previousDate },
         now,
     )
+
+/** The entry before the last is unknown, so the link is skipped up to yesterday and is due today. */
+export const clearLastEntry = (link: CompLink, now: Date): CompLink =>
+    reviseRecord(
+        link,
+        { lastEnteredDate: null, skippedDate: addDays(toDayDate(now), -1) },
+        now,
+    )

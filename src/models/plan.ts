@@ -10,14 +10,14 @@ export type Tier = 'trial' | 'premium' | 'basic'
 export interface Plan {
     premiumExpiresAt: Instant | null
     willRenew: boolean
-    /** The choice between premium and basic is offered once. */
-    hasOfferedChoice: boolean
+    /** Set by a purchase, or by showing the choice of plan, which is shown once. */
+    isPlanChoiceResolved: boolean
 }
 
 export const DEFAULT_PLAN: Plan = {
     premiumExpiresAt: null,
     willRenew: false,
-    hasOfferedChoice: false,
+    isPlanChoiceResolved: false,
 }
 
 /** Rounded up, from 0 to 14. The trial lasts 14 × 24 hours, not 14 calendar days. */

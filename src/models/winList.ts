@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy'
 import uniqBy from 'lodash/uniqBy'
 import { getMonth, type Month } from './day'
-import { filterByQuery } from './search'
+import { cacheSearchText, filterByQuery, normalizeSearchText } from './search'
 import type { Win } from './win'
 
 const MAX_SUGGESTION_COUNT = 3
@@ -17,12 +17,12 @@ export const groupWinsByMonth = (wins: Win[]): WinSection[] =>
         ([key, data]) => ({ key, data }),
     )
 
+const getSearchText = cacheSearchText(
+    (win: Win) => `${win.item} ${win.promoter ?? ''} ${win.notes ?? ''}`,
+)
+
 export const searchWins = (wins: Win[], query: string): Win[] =>
-    filterByQuery(
-        wins,
-        query,
-        win => `${win.item} ${win.promoter ?? ''} ${win.notes ?? ''}`,
-    )
+    filterByQuery(wins, query, getSearchText)
 
 /** Each promoter once, ignoring letter case, in the order of `wins`. */
 export const listPromoters = (wins: Win[]): string[] =>
@@ -38,7 +38,7 @@ export const suggestPromoters = (
     if (typedText.trim() === '') {
         return []
     }
-    return filterByQuery(promoters, typedText, promoter => promoter)
+    return filterByQuery(promoters, typedText, normalizeSearchText)
         .filter(promoter => promoter !== typedText)
         .slice(0, MAX_SUGGESTION_COUNT)
 }

@@ -23,7 +23,7 @@ const DueLinkQueueScreen: React.FC<RootScreenProps<'DueLinkQueue'>> = ({
     const isActive = useAppSelector(selectIsQueueActive)
     const link = useAppSelector(selectCurrentLink)
 
-    // Leaving ends the run. A kill by the phone does not, so the run resumes.
+    // Leaving ends the queue. A kill by the phone does not, so the queue resumes.
     useEffect(
         () =>
             navigation.addListener('beforeRemove', () =>
@@ -37,7 +37,11 @@ const DueLinkQueueScreen: React.FC<RootScreenProps<'DueLinkQueue'>> = ({
             <EmptyState
                 icon="weather-sunset-up"
                 title="It’s a new day"
-                message="The last link you opened has not been marked as entered.">
+                message={
+                    queue.currentLinkId === null
+                        ? undefined
+                        : 'The last link you opened has not been marked as entered.'
+                }>
                 <StartQueueButton />
             </EmptyState>
         )

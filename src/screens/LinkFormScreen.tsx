@@ -30,6 +30,7 @@ const LinkFormScreen: React.FC<RootScreenProps<'LinkForm'>> = ({ route }) => {
             link
                 ? updateLinks([link.id], { ...fields, deleted: false })
                 : addLink(fields),
+            'Link saved',
         )
     })
 

@@ -16,7 +16,7 @@ const PlanChoiceScreen: React.FC<RootScreenProps<'PlanChoice'>> = ({
     const tier = useAppSelector(selectTier)
 
     useEffect(() => {
-        saveChange(updatePlan({ hasOfferedChoice: true }))
+        saveChange(updatePlan({ isPlanChoiceResolved: true }))
     }, [saveChange])
 
     useEffect(() => {

@@ -50,7 +50,7 @@ const SignInScreen: React.FC<RootScreenProps<'SignIn'>> = ({
             <EmailField
                 control={form.control}
                 name="email"
-                onSubmitEditing={() => form.setFocus('password')}
+                onNext={() => form.setFocus('password')}
             />
             <PasswordField
                 control={form.control}

@@ -15,7 +15,7 @@ export const BACKUP_STATUS_TEXTS: Record<BackupStatus, string> = {
 }
 
 export const BACKUP_NOTICE_TEXTS: Record<BackupNotice, string> = {
-    cloudDeleted: 'Backup is off: your cloud data was deleted',
+    cloudDeleted: 'Cloud data deleted. Backup is off',
     failed: 'Some changes weren’t backed up',
     off: 'Backup is off. Turn it on?',
     signInAgain: 'Sign in again to keep backing up',

@@ -1,5 +1,9 @@
 import React from 'react'
-import { type TextInput as NativeTextInput, StyleSheet } from 'react-native'
+import {
+    type TextInput as NativeTextInput,
+    StyleSheet,
+    useWindowDimensions,
+} from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 import { useTheme } from '../../hooks/useTheme'
 import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/metrics'
@@ -19,13 +23,17 @@ const AppTextInput: React.FC<AppTextInputProps> = ({
     ...inputProps
 }) => {
     const { colors } = useTheme()
+    const { fontScale } = useWindowDimensions()
+    const height = MIN_TOUCH_SIZE * Math.max(1, fontScale)
     return (
         <TextInput
             mode="outlined"
             aria-label={label}
+            // Removes Paper's limit of 150% on the text size.
+            maxFontSizeMultiplier={0}
             outlineStyle={styles.outline}
             style={[
-                inputProps.multiline ? styles.multiline : styles.singleLine,
+                inputProps.multiline ? { minHeight: 2 * height } : { height },
                 { backgroundColor: colors.surface },
                 style,
             ]}
@@ -36,8 +44,6 @@ const AppTextInput: React.FC<AppTextInputProps> = ({
 
 const styles = StyleSheet.create({
     outline: { borderRadius: RADIUS.control },
-    singleLine: { height: MIN_TOUCH_SIZE },
-    multiline: { minHeight: 2 * MIN_TOUCH_SIZE },
 })
 
 export default AppTextInput

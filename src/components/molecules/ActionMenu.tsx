@@ -9,12 +9,14 @@ export interface MenuAction extends Pick<
     'icon' | 'title' | 'description' | 'disabled' | 'isDestructive'
 > {
     onPress: () => void
+    /** Keeps the menu open, so that a second press does not land on the screen below. */
+    isRepeatable?: boolean
 }
 
 interface ActionMenuProps {
     title: string
     actions: MenuAction[]
-    /** Also called before each action. */
+    /** Also called before each action that is not repeatable. */
     onClose: () => void
     children?: React.ReactNode
 }
@@ -31,13 +33,15 @@ const ActionMenu: React.FC<ActionMenuProps> = ({
         actions={<AppButton label="Close" variant="text" onPress={onClose} />}>
         {children}
         <View>
-            {actions.map(({ onPress, ...rowProps }) => (
+            {actions.map(({ onPress, isRepeatable, ...rowProps }) => (
                 <ListRow
                     key={rowProps.title}
                     trailing={null}
                     style={styles.row}
                     onPress={() => {
-                        onClose()
+                        if (!isRepeatable) {
+                            onClose()
+                        }
                         onPress()
                     }}
                     {...rowProps}

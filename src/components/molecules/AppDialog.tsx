@@ -1,4 +1,4 @@
-import React from 'react'
+import React, { useEffect } from 'react'
 import {
     KeyboardAvoidingView,
     ScrollView,
@@ -6,6 +6,7 @@ import {
     View,
 } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
+import { useRegisterDialog } from '../../context/dialogContext'
 import { useTheme } from '../../hooks/useTheme'
 import { SPACING } from '../../theme/metrics'
 import AppText from '../atoms/AppText'
@@ -26,6 +27,9 @@ const AppDialog: React.FC<AppDialogProps> = ({
     children,
 }) => {
     const { colors } = useTheme()
+    const registerDialog = useRegisterDialog()
+    useEffect(() => registerDialog(), [registerDialog])
+
     return (
         <Portal>
             <KeyboardAvoidingView
@@ -35,6 +39,7 @@ const AppDialog: React.FC<AppDialogProps> = ({
                     <Modal
                         visible
                         onDismiss={onDismiss}
+                        style={styles.wrapper}
                         contentContainerStyle={[
                             styles.dialog,
                             { backgroundColor: colors.surface },
@@ -57,11 +62,14 @@ const AppDialog: React.FC<AppDialogProps> = ({
 
 const styles = StyleSheet.create({
     visibleArea: { flex: 1 },
+    // Not a maxHeight on the dialog, which Paper applies to an inner view on iOS.
+    wrapper: { paddingVertical: SPACING.xl },
     dialog: {
+        flexShrink: 1,
         alignSelf: 'center',
         width: '88%',
         maxWidth: 400,
-        maxHeight: '90%',
+
         borderRadius: SPACING.xl,
     },
     content: {

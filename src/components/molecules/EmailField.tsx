@@ -11,7 +11,8 @@ interface EmailFieldProps<
     Values extends FieldValues,
     Name extends FieldPath<Values>,
 > extends Pick<UseControllerProps<Values, Name>, 'control' | 'name'> {
-    onSubmitEditing: () => void
+    onNext?: () => void
+    onSubmitEditing?: () => void
 }
 
 const EmailField = <Values extends FieldValues, Name extends FieldPath<Values>>(

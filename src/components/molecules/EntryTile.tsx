@@ -33,7 +33,8 @@ const EntryTile: React.FC<EntryTileProps> = ({
         selectShownEntryCount(state, category),
     )
     const label = getCategoryLabel(category)
-    const nonZeroVariant = isCompact && count > 99 ? 'title' : 'headline'
+    const maxLargeCount = isCompact ? 99 : 999
+    const nonZeroVariant = count > maxLargeCount ? 'title' : 'headline'
 
     return (
         <Touchable

@@ -18,6 +18,8 @@ interface FormTextFieldProps<
         AppTextInputProps {
     /** An icon button, shown after the input. */
     button?: React.ReactNode
+    /** Makes the return key call this instead of closing the keyboard. */
+    onNext?: () => void
 }
 
 const FormTextField = <
@@ -28,6 +30,7 @@ const FormTextField = <
     name,
     rules,
     button,
+    onNext,
     ...inputProps
 }: FormTextFieldProps<Values, Name>): React.ReactElement => {
     const { field, fieldState } = useController({ control, name, rules })
@@ -43,6 +46,11 @@ const FormTextField = <
                     error={fieldState.invalid}
                     onChangeText={field.onChange}
                     onBlur={field.onBlur}
+                    {...(onNext && {
+                        enterKeyHint: 'next',
+                        submitBehavior: 'submit',
+                        onSubmitEditing: onNext,
+                    })}
                     {...inputProps}
                 />
                 {button}

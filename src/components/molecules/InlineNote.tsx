@@ -18,7 +18,7 @@ const InlineNote: React.FC<InlineNoteProps> = ({
     <View style={styles.note}>
         <Icon name={icon} color={isWarning ? 'accent' : 'primary'} size={20} />
         <AppText
-            aria-live={isWarning ? 'polite' : 'off'}
+            accessibilityLiveRegion={isWarning ? 'polite' : 'none'}
             variant="label"
             color={isWarning ? 'accent' : 'secondaryText'}
             style={styles.text}>

@@ -15,7 +15,10 @@ const LabelledProgress: React.FC<LabelledProgressProps> = ({
     progress,
 }) => (
     <View style={styles.container}>
-        <AppText aria-live="polite" variant="heading" style={styles.label}>
+        <AppText
+            accessibilityLiveRegion="polite"
+            variant="heading"
+            style={styles.label}>
             {label}
         </AppText>
         <View style={styles.bar}>

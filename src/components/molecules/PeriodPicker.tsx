@@ -36,7 +36,7 @@ const PeriodPicker: React.FC<PeriodPickerProps> = ({
                     unit={kind}
                     hasNext={offset < 0}
                     onStep={step => onChange({ kind, offset: offset + step })}>
-                    <AppText aria-live="polite" variant="title">
+                    <AppText accessibilityLiveRegion="polite" variant="title">
                         {formatPeriod(period, today)}
                     </AppText>
                 </Stepper>

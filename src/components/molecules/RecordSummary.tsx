@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         columnGap: SPACING.sm,
     },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
     trailing: { paddingRight: SPACING.md },
 })
 

@@ -1,33 +1,37 @@
-import React from 'react'
+import React, { useEffect } from 'react'
 import type { FieldValues, FormState } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
-import { formatCount } from '../../models/text'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
 import AppButton from '../atoms/AppButton'
 import AppText from '../atoms/AppText'
 
 interface SubmitButtonProps {
     label: string
-    formState: Pick<FormState<FieldValues>, 'errors' | 'isSubmitting'>
+    formState: Pick<
+        FormState<FieldValues>,
+        'errors' | 'isSubmitting' | 'submitCount'
+    >
     onPress: () => void
 }
 
-/** Shows the form's own error, or else counts the invalid fields, which can be out of view. */
+/** Also shows and announces the form's first error, whose field can be out of view. */
 const SubmitButton: React.FC<SubmitButtonProps> = ({
     label,
-    formState: { errors, isSubmitting },
+    formState: { errors, isSubmitting, submitCount },
     onPress,
 }) => {
-    const errorCount = Object.keys(errors).length
+    const errorMessage = Object.values(errors).at(0)?.message?.toString()
+
+    useEffect(() => {
+        if (errorMessage !== undefined) {
+            AccessibilityInfo.announceForAccessibility(errorMessage)
+        }
+    }, [errorMessage, submitCount])
+
     return (
         <>
-            {errorCount > 0 && (
-                <AppText
-                    aria-live="polite"
-                    variant="label"
-                    color="error"
-                    style={styles.message}>
-                    {errors.root?.message ??
-                        `${formatCount(errorCount, 'thing')} to fix above`}
+            {errorMessage !== undefined && (
+                <AppText variant="label" color="error" style={styles.message}>
+                    {errorMessage}
                 </AppText>
             )}
             <AppButton

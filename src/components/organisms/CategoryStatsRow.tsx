@@ -42,14 +42,14 @@ const CategoryStatsRow: React.FC<CategoryStatsRowProps> = ({
                     color="primary"
                     share={computeShare(entryCount, overallTotals.entryCount)}
                 />
-                {winCount > 0 && (
+                {overallTotals.winCount > 0 && (
                     <ShareBar
                         label="Wins"
                         color="accent"
                         share={computeShare(winCount, overallTotals.winCount)}
                     />
                 )}
-                {prizePence > 0 && (
+                {overallTotals.prizePence > 0 && (
                     <ShareBar
                         label="Value"
                         color="accentMuted"

@@ -72,7 +72,8 @@ const EntryChart: React.FC<EntryChartProps> = ({ chart: { bars, unit } }) => {
                     barWidth={barWidth}
                     barBorderRadius={barWidth / 5}
                     spacing={spacing}
-                    initialSpacing={spacing / 2}
+                    // gifted-charts applies this twice, and half a gap centres the bars.
+                    initialSpacing={spacing / 4}
                     endSpacing={0}
                     yAxisExtraHeight={0}
                     yAxisLabelWidth={0}

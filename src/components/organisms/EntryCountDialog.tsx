@@ -1,9 +1,11 @@
-import React from 'react'
+import React, { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { useSaveChange } from '../../hooks/useSaveChange'
 import { type CategoryId, getCategoryLabel } from '../../models/category'
+import { formatDayOfMonth } from '../../models/day'
 import { validateTypedCount } from '../../models/entry'
+import { selectShownDay } from '../../store/calendar/slice'
 import { selectShownEntryCount } from '../../store/entries/selectors'
 import { setEntryCount } from '../../store/entries/thunks'
 import AppButton from '../atoms/AppButton'
@@ -20,6 +22,8 @@ const EntryCountDialog: React.FC<EntryCountDialogProps> = ({
     onClose,
 }) => {
     const saveChange = useSaveChange()
+    // The shown day can change while the dialog is open, at midnight or on resuming.
+    const [dayDate] = useState(useAppSelector(selectShownDay))
     const storedCount = useAppSelector(state =>
         selectShownEntryCount(state, category),
     )
@@ -29,12 +33,12 @@ const EntryCountDialog: React.FC<EntryCountDialogProps> = ({
 
     const saveCount = handleSubmit(async ({ count }) => {
         onClose()
-        await saveChange(setEntryCount(category, Number(count)))
+        await saveChange(setEntryCount(dayDate, category, Number(count)))
     })
 
     return (
         <AppDialog
-            title="Set count"
+            title={`Set count for ${formatDayOfMonth(dayDate)}`}
             onDismiss={onClose}
             actions={
                 <>

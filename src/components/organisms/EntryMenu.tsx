@@ -32,6 +32,7 @@ const EntryMenu: React.FC<EntryMenuProps> = ({
                     icon: 'undo',
                     title: 'Undo one (−1)',
                     disabled: count === 0,
+                    isRepeatable: true,
                     onPress: () => saveChange(undoEntry(category)),
                 },
                 { icon: 'numeric', title: 'Set count', onPress: onSetCount },

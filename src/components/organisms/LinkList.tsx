@@ -22,7 +22,7 @@ const LinkList: React.FC<LinkListProps> = ({ query }) => {
         useAppSelector(selectLinkSections),
         query,
     )
-    const { clearLinks } = useLinkActions()
+    const { clearLinks, markEntered } = useLinkActions()
     const [menuLink, setMenuLink] = useState<CompLink | null>(null)
 
     const renderHeader = ({ key, data }: LinkSection): React.ReactElement => (
@@ -40,7 +40,11 @@ const LinkList: React.FC<LinkListProps> = ({ query }) => {
     )
 
     const renderRow = (link: CompLink): React.ReactElement => (
-        <LinkRow link={link} onOpenMenu={setMenuLink} />
+        <LinkRow
+            link={link}
+            onMarkEntered={markEntered}
+            onOpenMenu={setMenuLink}
+        />
     )
 
     if (sections.length === 0) {

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import React from 'react'
+import { useAppSelector } from '../../hooks/useAppStore'
 import { useLinkActions } from '../../hooks/useLinkActions'
 import type { CompLink } from '../../models/link'
+import { isEnteredOneOff } from '../../models/linkSchedule'
 import { getHost } from '../../models/url'
+import { selectToday } from '../../store/calendar/slice'
 import AppText from '../atoms/AppText'
-import ActionMenu from '../molecules/ActionMenu'
+import ActionMenu, { type MenuAction } from '../molecules/ActionMenu'
 
 interface LinkMenuProps {
     link: CompLink
@@ -13,13 +16,21 @@ interface LinkMenuProps {
 
 const LinkMenu: React.FC<LinkMenuProps> = ({ link, onClose }) => {
     const navigation = useNavigation()
-    const { deleteLink, togglePaused } = useLinkActions()
+    const { deleteLink, markNotEntered, togglePaused } = useLinkActions()
+    const today = useAppSelector(selectToday)
+    const isEntered = link.lastEnteredDate === today || isEnteredOneOff(link)
+    const notEnteredAction: MenuAction = {
+        icon: 'undo',
+        title: 'Not entered after all',
+        onPress: () => markNotEntered(link),
+    }
 
     return (
         <ActionMenu
             title={link.title}
             onClose={onClose}
             actions={[
+                ...(isEntered ? [notEnteredAction] : []),
                 {
                     icon: 'trophy-outline',
                     title: 'I won this',

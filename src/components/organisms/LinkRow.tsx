@@ -1,7 +1,6 @@
 import React from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAppSelector } from '../../hooks/useAppStore'
-import { useLinkActions } from '../../hooks/useLinkActions'
 import { useOpenUrl } from '../../hooks/useOpenUrl'
 import { getCategoryLabel } from '../../models/category'
 import { type CompLink, RECURRENCE_LABELS } from '../../models/link'
@@ -14,12 +13,16 @@ import RecordSummary from '../molecules/RecordSummary'
 
 interface LinkRowProps {
     link: CompLink
+    onMarkEntered: (link: CompLink) => void
     onOpenMenu: (link: CompLink) => void
 }
 
-const LinkRow: React.FC<LinkRowProps> = ({ link, onOpenMenu }) => {
+const LinkRow: React.FC<LinkRowProps> = ({
+    link,
+    onMarkEntered,
+    onOpenMenu,
+}) => {
     const today = useAppSelector(selectToday)
-    const { markEntered } = useLinkActions()
     const openUrl = useOpenUrl()
     const schedule = describeSchedule(link, today)
 
@@ -54,7 +57,7 @@ const LinkRow: React.FC<LinkRowProps> = ({ link, onOpenMenu }) => {
                 label={`Mark entered: ${link.title}`}
                 color="primary"
                 disabled={!canEnterLink(link, today)}
-                onPress={() => markEntered(link)}
+                onPress={() => onMarkEntered(link)}
             />
         </View>
     )

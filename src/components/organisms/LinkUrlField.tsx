@@ -4,7 +4,7 @@ import { useServices } from '../../context/servicesContext'
 import { useShowSnackbar } from '../../context/snackbarContext'
 import { useAppSelector } from '../../hooks/useAppStore'
 import type { LinkFields } from '../../models/link'
-import { validateUrl } from '../../models/linkForm'
+import { suggestTitle, validateUrl } from '../../models/linkForm'
 import { findFirstUrl, getUrlKey } from '../../models/url'
 import { selectLinksByUrlKey } from '../../store/links/selectors'
 import IconButton from '../atoms/IconButton'
@@ -33,13 +33,19 @@ const LinkUrlField: React.FC<LinkUrlFieldProps> = ({
     )
 
     const pasteUrl = async (): Promise<void> => {
-        const url = await clipboard.readText().then(findFirstUrl, () => null)
+        const text = await clipboard.readText().catch(() => '')
+        const url = findFirstUrl(text)
         if (url === null) {
             showSnackbar({ text: 'Copy a web address first, then paste it.' })
             return
         }
         form.setValue('url', url, { shouldDirty: true, shouldValidate: true })
         onUrlChange(url)
+        if (form.getValues('title') === '') {
+            form.setValue('title', suggestTitle(text, url), {
+                shouldValidate: true,
+            })
+        }
     }
 
     return (
@@ -52,6 +58,7 @@ const LinkUrlField: React.FC<LinkUrlFieldProps> = ({
                     validate: validateUrl,
                     onChange: () => onUrlChange(form.getValues('url')),
                 }}
+                onNext={() => form.setFocus('title')}
                 inputMode="url"
                 textContentType="URL"
                 autoCapitalize="none"

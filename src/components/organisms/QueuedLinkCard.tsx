@@ -1,5 +1,5 @@
 import React from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { useOpenUrl } from '../../hooks/useOpenUrl'
 import { getCategoryLabel } from '../../models/category'
@@ -24,12 +24,26 @@ const QueuedLinkCard: React.FC<QueuedLinkCardProps> = ({ link }) => {
     return (
         <Card isPadded style={styles.card}>
             <CategoryBadge category={category} />
-            <AppText role="heading" variant="headline" style={styles.text}>
+            <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                style={styles.text}>
                 {title}
             </AppText>
-            <AppText color="secondaryText" style={styles.text}>
-                {`${getHost(url)}\n${getCategoryLabel(category)} · ${RECURRENCE_LABELS[recurrence]}`}
-            </AppText>
+            <View style={styles.details}>
+                <AppText
+                    color="secondaryText"
+                    numberOfLines={1}
+                    style={styles.text}>
+                    {getHost(url)}
+                </AppText>
+                <AppText
+                    color="secondaryText"
+                    style={
+                        styles.text
+                    }>{`${getCategoryLabel(category)} · ${RECURRENCE_LABELS[recurrence]}`}</AppText>
+            </View>
             {closingDate !== null && (
                 <AppText variant="heading" color="accent">
                     {closingDate === today
@@ -49,6 +63,7 @@ const QueuedLinkCard: React.FC<QueuedLinkCardProps> = ({ link }) => {
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+    details: { alignSelf: 'stretch' },
     text: { maxWidth: '100%', textAlign: 'center' },
 })
 

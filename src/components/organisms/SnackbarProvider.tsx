@@ -3,6 +3,7 @@ import React, { useCallback, useState } from 'react'
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import {
+    type ShowSnackbar,
     SnackbarContext,
     type SnackbarMessage,
 } from '../../context/snackbarContext'
@@ -15,7 +16,11 @@ const SnackbarProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
         (SnackbarMessage & { id: string }) | null
     >(null)
 
-    const showSnackbar = useCallback((nextMessage: SnackbarMessage) => {
+    const showSnackbar = useCallback<ShowSnackbar>(nextMessage => {
+        if (nextMessage === null) {
+            setMessage(null)
+            return
+        }
         // An open keyboard would cover the snackbar.
         Keyboard.dismiss()
         // Paper marks it as a live region, which only Android announces.

@@ -39,6 +39,7 @@ const WinFormFields: React.FC<WinFormFieldsProps> = ({
                 name="item"
                 label="What did you win?"
                 rules={{ validate: validateItem }}
+                onNext={() => form.setFocus('pounds')}
             />
             <FormTextField
                 control={control}
@@ -46,6 +47,7 @@ const WinFormFields: React.FC<WinFormFieldsProps> = ({
                 label="Value in £ (optional)"
                 inputMode="decimal"
                 rules={{ validate: validatePounds }}
+                onNext={() => form.setFocus('promoter')}
             />
             <PromoterField form={form} />
             <FormChoiceField

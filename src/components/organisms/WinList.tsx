@@ -1,6 +1,7 @@
 import React, { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAppSelector } from '../../hooks/useAppStore'
+import { useMarkReceived } from '../../hooks/useMarkReceived'
 import { createChoices } from '../../models/choice'
 import { formatMonth } from '../../models/day'
 import { formatPounds } from '../../models/money'
@@ -23,11 +24,13 @@ const FILTER_CHOICES = createChoices({ all: 'All', pending: 'Still waiting' })
 const renderHeader = ({ key, data }: WinSection): React.ReactElement => (
     <SectionHeader
         title={formatMonth(key)}
-        detail={formatPounds(sumPrizePence(data))}
+        detail={
+            data.some(win => win.valuePence !== null)
+                ? formatPounds(sumPrizePence(data))
+                : undefined
+        }
     />
 )
-
-const renderRow = (win: Win): React.ReactElement => <WinRow win={win} />
 
 interface WinListProps {
     query: string
@@ -40,6 +43,12 @@ const WinList: React.FC<WinListProps> = ({ query }) => {
         filter === 'all'
             ? matchingWins
             : matchingWins.filter(win => win.deliveryStatus === 'pending')
+
+    const markReceived = useMarkReceived()
+
+    const renderRow = (win: Win): React.ReactElement => (
+        <WinRow win={win} onMarkReceived={markReceived} />
+    )
 
     const emptyState =
         query === '' ? (

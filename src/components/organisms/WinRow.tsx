@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import React from 'react'
-import { useShowSnackbar } from '../../context/snackbarContext'
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation'
 import { useSaveChange } from '../../hooks/useSaveChange'
 import { formatDayOfMonth } from '../../models/day'
@@ -12,29 +11,17 @@ import WinSummary from '../molecules/WinSummary'
 
 interface WinRowProps {
     win: Win
+    onMarkReceived: (win: Win) => void
 }
 
-const WinRow: React.FC<WinRowProps> = ({ win }) => {
+const WinRow: React.FC<WinRowProps> = ({ win, onMarkReceived }) => {
     const navigation = useNavigation()
     const confirmDeletion = useDeleteConfirmation('win')
     const saveChange = useSaveChange()
-    const showSnackbar = useShowSnackbar()
-
-    const updateWin = (changes: Partial<Win>): Promise<boolean> =>
-        saveChange(updateWins([win.id], changes))
 
     const deleteWin = async (): Promise<void> => {
         if (await confirmDeletion(win.item)) {
-            await updateWin({ deleted: true })
-        }
-    }
-
-    const markReceived = async (): Promise<void> => {
-        if (await updateWin({ deliveryStatus: 'received' })) {
-            showSnackbar({
-                text: 'Marked as received',
-                onUndo: () => updateWin({ deliveryStatus: 'pending' }),
-            })
+            await saveChange(updateWins([win.id], { deleted: true }))
         }
     }
 
@@ -48,7 +35,7 @@ const WinRow: React.FC<WinRowProps> = ({ win }) => {
                         icon="package-variant-closed-check"
                         label={`Mark received: ${win.item}`}
                         color="primary"
-                        onPress={markReceived}
+                        onPress={() => onMarkReceived(win)}
                     />
                 )
             }>

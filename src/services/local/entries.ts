@@ -9,7 +9,7 @@ import {
     type EntryEvent,
     findUncancelledEntries,
 } from '../../models/entry'
-import type { Database } from './database'
+import type { Database, Transaction } from './database'
 import { appendEvents, readDayEvents } from './events'
 
 export const storeEvents = (
@@ -18,22 +18,32 @@ export const storeEvents = (
 ): Promise<MonthSummaries> =>
     database.runTransaction(transaction => appendEvents(transaction, events))
 
-/** Without `category`, cancels the latest entry of any. Stores nothing when there is none. */
+/** Cancels the latest entry among the day's events that match. Writes nothing when there is none. */
+export const writeLatestEntryUndo = async (
+    transaction: Transaction,
+    dayDate: DayDate,
+    isMatch: (event: EntryEvent) => boolean,
+): Promise<MonthSummaries> => {
+    const events = (await readDayEvents(transaction, dayDate)).filter(isMatch)
+    return appendEvents(
+        transaction,
+        findUncancelledEntries(events, 1).map(createUndoEvent),
+    )
+}
+
+/** Without `category`, cancels the latest entry of any. */
 export const cancelLatestEntry = (
     database: Database,
     dayDate: DayDate,
     category?: CategoryId,
 ): Promise<MonthSummaries> =>
-    database.runTransaction(async transaction => {
-        const dayEvents = await readDayEvents(transaction, dayDate)
-        const events = dayEvents.filter(
-            event => category === undefined || event.category === category,
-        )
-        return appendEvents(
+    database.runTransaction(transaction =>
+        writeLatestEntryUndo(
             transaction,
-            findUncancelledEntries(events, 1).map(createUndoEvent),
-        )
-    })
+            dayDate,
+            event => category === undefined || event.category === category,
+        ),
+    )
 
 /** Appends the +1 or -1 events that bring the count to `count`. */
 export const storeEntryCount = (

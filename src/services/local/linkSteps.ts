@@ -1,17 +1,18 @@
 import { toDayDate } from '../../models/day'
 import type { MonthSummaries } from '../../models/daySummary'
-import { createUndoEvent, type EntryEvent } from '../../models/entry'
 import type { CompLink } from '../../models/link'
 import { canEnterLink } from '../../models/linkSchedule'
 import {
     applyOutcome,
+    clearLastEntry,
     type LinkOutcome,
     type LinkStep,
     revertOutcome,
 } from '../../models/linkStep'
 import { LINK_COLLECTION } from './collections'
 import type { Database, Transaction } from './database'
-import { appendEvents, readDayEvents } from './events'
+import { writeLatestEntryUndo } from './entries'
+import { appendEvents } from './events'
 
 export interface LinkChanges {
     links: CompLink[]
@@ -29,7 +30,7 @@ export interface StepRequest {
     now: Date
 }
 
-/** Returns null and writes nothing when the link cannot be entered today. */
+/** For any outcome, returns null and writes nothing when the link cannot be entered today. */
 export const writeLinkStep = async (
     transaction: Transaction,
     { linkId, outcome, now }: StepRequest,
@@ -48,17 +49,6 @@ export const writeLinkStep = async (
     return { step, changes: { links: [link], summaries } }
 }
 
-const cancelEntry = async (
-    transaction: Transaction,
-    entry: EntryEvent,
-): Promise<MonthSummaries> => {
-    const undoEvent = createUndoEvent(entry)
-    const dayEvents = await readDayEvents(transaction, entry.dayDate)
-    // Undo on Today can have cancelled it already.
-    const isCancelled = dayEvents.some(event => event.id === undoEvent.id)
-    return appendEvents(transaction, isCancelled ? [] : [undoEvent])
-}
-
 export const writeLinkStepUndo = async (
     transaction: Transaction,
     step: LinkStep,
@@ -69,8 +59,15 @@ export const writeLinkStepUndo = async (
     ])
     const links = [revertOutcome(storedLink, step, now)]
     await LINK_COLLECTION.writeRecords(transaction, links)
-    const summaries = step.entry
-        ? await cancelEntry(transaction, step.entry)
+    const { entry } = step
+    const summaries = entry
+        ? await writeLatestEntryUndo(
+              transaction,
+              entry.dayDate,
+              event =>
+                  event.linkId === entry.linkId &&
+                  event.createdAt === entry.createdAt,
+          )
         : undefined
     return { links, summaries }
 }
@@ -89,3 +86,26 @@ export const storeLinkStepUndo = (
     database.runTransaction(transaction =>
         writeLinkStepUndo(transaction, step, now),
     )
+
+/** Takes back the link's last entry when its step is no longer known. */
+export const storeLinkNotEntered = (
+    database: Database,
+    linkId: string,
+    now: Date,
+): Promise<LinkChanges> =>
+    database.runTransaction(async transaction => {
+        const [storedLink] = await LINK_COLLECTION.readRecords(transaction, [
+            linkId,
+        ])
+        if (storedLink.lastEnteredDate === null) {
+            return { links: [] }
+        }
+        const links = [clearLastEntry(storedLink, now)]
+        await LINK_COLLECTION.writeRecords(transaction, links)
+        const summaries = await writeLatestEntryUndo(
+            transaction,
+            storedLink.lastEnteredDate,
+            event => event.linkId === linkId,
+        )
+        return { links, summaries }
+    })

@@ -1,4 +1,5 @@
 import type { CategoryId } from '../../models/category'
+import type { DayDate } from '../../models/day'
 import { createEntryEvent } from '../../models/entry'
 import {
     cancelLatestEntry,
@@ -42,9 +43,8 @@ export const undoEntry =
     }
 
 export const setEntryCount =
-    (category: CategoryId, count: number): AppThunk =>
-    async (dispatch, getState, { clock, database }) => {
-        const dayDate = selectShownDay(getState())
+    (dayDate: DayDate, category: CategoryId, count: number): AppThunk =>
+    async (dispatch, _getState, { clock, database }) => {
         const summaries = await storeEntryCount(
             database,
             { dayDate, category },

@@ -16,7 +16,7 @@ export const selectQueuedLinks = createSelector(
         sortByClosingDate([...overdueLinks, ...dueLinks]),
 )
 
-/** A run that was started on an earlier day is not active. */
+/** A queue that was started on an earlier day is not active. */
 export const selectIsQueueActive = (state: RootState): boolean =>
     selectLinkQueue(state).dayDate === selectToday(state)
 

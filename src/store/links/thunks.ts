@@ -6,6 +6,7 @@ import {
     updateRecords,
 } from '../../services/local/collections'
 import {
+    storeLinkNotEntered,
     storeLinkStep,
     storeLinkStepUndo,
 } from '../../services/local/linkSteps'
@@ -59,6 +60,16 @@ export const undoLinkStep =
         dispatch(
             recordsChanged(
                 await storeLinkStepUndo(database, step, clock.getNow()),
+            ),
+        )
+    }
+
+export const markLinkNotEntered =
+    (linkId: string): AppThunk =>
+    async (dispatch, _getState, { clock, database }) => {
+        dispatch(
+            recordsChanged(
+                await storeLinkNotEntered(database, linkId, clock.getNow()),
             ),
         )
     }

@@ -16,4 +16,4 @@ export const selectHasPremiumFeatures = (state: RootState): boolean =>
     selectTier(state) !== 'basic'
 
 export const selectIsPlanChoiceDue = (state: RootState): boolean =>
-    selectTier(state) === 'basic' && !state.plan.hasOfferedChoice
+    selectTier(state) === 'basic' && !state.plan.isPlanChoiceResolved

@@ -13,7 +13,7 @@ const toPlanChanges = (subscription: Subscription): Partial<Plan> => {
             return {
                 premiumExpiresAt: subscription.expiresAt,
                 willRenew: subscription.status === 'active',
-                hasOfferedChoice: true,
+                isPlanChoiceResolved: true,
             }
         case 'expired':
         case 'none':
