@@ -1,0 +1,118 @@
+import { CFB } from '@e965/xlsx/dist/xlsx.mini.min.js'
+import {
+    createSheet,
+    createWorkbook,
+    readWinContent,
+} from '../../../support/import'
+
+const HEADINGS = ['Date', 'Prize', 'Value']
+const SHEET_PATH = '/xl/worksheets/sheet1.xml'
+
+const createNumberCell = (value: number, format: string) => ({
+    t: 'n',
+    v: value,
+    z: format,
+})
+
+// 3 September 2026, in British Summer Time.
+const DATE_CELL = createNumberCell(46_268, 'm/d/yy')
+
+const createMugWorkbook = (valueCell: unknown = 5) =>
+    createWorkbook({
+        Wins: createSheet([HEADINGS, [DATE_CELL, 'Mug', valueCell]]),
+    })
+
+const declareLargestRange = (workbook: Uint8Array, paddingLength: number) => {
+    const archive = CFB.read(Buffer.from(workbook), { type: 'buffer' })
+    const xml = Buffer.from(CFB.find(archive, SHEET_PATH).content)
+        .toString()
+        .replace('A1:C2', 'A1:XFD1048576')
+    CFB.utils.cfb_add(
+        archive,
+        SHEET_PATH,
+        Buffer.from(xml + ' '.repeat(paddingLength)),
+    )
+    return CFB.write(archive, { type: 'buffer', fileType: 'zip' })
+}
+
+describe('a workbook of wins', () => {
+    it('gives the same records as a CSV file', async () => {
+        const workbook = createMugWorkbook(
+            createNumberCell(45.5, '[$£-809]#,##0'),
+        )
+
+        expect(await readWinContent(workbook)).toEqual(
+            await readWinContent('Date,Prize,Value\n3/9/26,Mug,45.50'),
+        )
+    })
+
+    it('reads the 1904 date system', async () => {
+        const sheet = createSheet([
+            HEADINGS,
+            [createNumberCell(44_806, 'dd/mm/yyyy'), 'Mug'],
+        ])
+
+        const { wins } = await readWinContent(
+            createWorkbook({ Wins: sheet }, true),
+        )
+
+        expect(wins[0].dayDate).toBe('2026-09-03')
+    })
+
+    it('does not read a number formatted in dollars as pounds', async () => {
+        const { wins } = await readWinContent(
+            createMugWorkbook(createNumberCell(120, '[$$-409]0')),
+        )
+
+        expect(wins[0]).toMatchObject({
+            valuePence: null,
+            notes: 'Value: $120',
+        })
+    })
+
+    it('reads every sheet that has a table of wins', async () => {
+        const workbook = createWorkbook({
+            Tips: createSheet([['Enter early']]),
+            Spring: createSheet([HEADINGS, ['1/4/26', 'Mug']]),
+            Autumn: createSheet([
+                [],
+                ['Prize', 'Date'],
+                ['Hat', DATE_CELL],
+                ['Pen'],
+            ]),
+        })
+
+        expect(await readWinContent(workbook)).toMatchObject({
+            wins: [{ item: 'Mug' }, { item: 'Hat' }],
+            errors: [{ sheetName: 'Autumn', rowNumber: 4 }],
+        })
+    })
+
+    it('ignores the declared range of a small sheet', async () => {
+        const { wins } = await readWinContent(
+            declareLargestRange(createMugWorkbook(), 0),
+        )
+
+        expect(wins).toHaveLength(1)
+    })
+
+    it('is refused when a large sheet declares too many rows', async () => {
+        await expect(
+            readWinContent(declareLargestRange(createMugWorkbook(), 3e6)),
+        ).rejects.toThrow('more than 20,000 rows')
+    })
+
+    it('is refused when it would unpack to 1 GB', async () => {
+        const bytes = Buffer.from(createMugWorkbook())
+        const unpackedSizeOffset = bytes.indexOf('PK\x01\x02') + 24
+        bytes.writeUInt32LE(1e9, unpackedSizeOffset)
+
+        await expect(readWinContent(bytes)).rejects.toThrow('too big to open')
+    })
+
+    it('is refused when it is truncated', async () => {
+        await expect(
+            readWinContent(createMugWorkbook().slice(0, 500)),
+        ).rejects.toThrow('damaged')
+    })
+})

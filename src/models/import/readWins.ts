@@ -1,0 +1,101 @@
+import type { DayDate } from '../day'
+import type { Win } from '../win'
+import {
+    createCellGetter,
+    createDateReader,
+    createSplitCellCheck,
+} from './cells'
+import { isLayoutRow } from './layoutRows'
+import { createDetailsReader } from './winDetails'
+import { createWinBuilder, type WinBuilder } from './winIdentity'
+import { isImportable, type WinTable } from './winTable'
+
+export interface RowMessage {
+    sheetName: string | null
+    rowNumber: number
+    /** For the user. */
+    message: string
+}
+
+export interface WinReadResult {
+    wins: Win[]
+    /** Rows that are not imported. */
+    errors: RowMessage[]
+    /** Rows that are imported with a cell moved to the notes or shortened. */
+    warnings: RowMessage[]
+}
+
+interface RowResult {
+    /** Null when the row cannot be read, and `message` is the cause. */
+    win: Win | null
+    message: string
+}
+
+/** The reader returns null for a row that is only layout. */
+const createRowReader = (
+    table: WinTable,
+    today: DayDate,
+    buildWin: WinBuilder,
+): ((cells: string[]) => RowResult | null) => {
+    const getCell = createCellGetter(table)
+    const readDate = createDateReader(table, today)
+    const readDetails = createDetailsReader(table)
+    const hasSplitCell = createSplitCellCheck(table)
+
+    return cells => {
+        const id = getCell(cells, 'id')
+        const date = getCell(cells, 'dayDate')
+        const item = getCell(cells, 'item')
+        if (id === '' && isLayoutRow(cells, date, item)) {
+            return null
+        }
+        if (hasSplitCell(cells)) {
+            return {
+                win: null,
+                message:
+                    'There are more cells than headings. Put quotation marks around anything with a comma in it.',
+            }
+        }
+        const dateResult = readDate(date)
+        if ('errorMessage' in dateResult) {
+            return { win: null, message: dateResult.errorMessage }
+        }
+        if (item === '') {
+            return { win: null, message: 'There is no prize.' }
+        }
+        const { fields, warnings } = readDetails(cells)
+        const win = buildWin(
+            { dayDate: dateResult.dayDate, ...fields },
+            {
+                id,
+                imported: getCell(cells, 'imported'),
+                createdAt: getCell(cells, 'createdAt'),
+            },
+        )
+        return { win, message: warnings.join(' ') }
+    }
+}
+
+/** Reads the importable tables of one file, in the file's order. */
+export const readWins = (tables: WinTable[], today: DayDate): WinReadResult => {
+    const result: WinReadResult = { wins: [], errors: [], warnings: [] }
+    const buildWin = createWinBuilder()
+    for (const table of tables.filter(isImportable)) {
+        const readRow = createRowReader(table, today, buildWin)
+        for (const { rowNumber, cells } of table.rows) {
+            const { win, message } = readRow(cells) ?? {}
+            if (win) {
+                result.wins.push(win)
+            }
+            if (message) {
+                const messages = win ? result.warnings : result.errors
+                messages.push({
+                    sheetName: table.sheetName,
+                    rowNumber,
+                    message,
+                })
+            }
+        }
+    }
+    return result
+}

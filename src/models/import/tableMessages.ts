@@ -1,0 +1,37 @@
+import { COLUMN_FIELD_LABELS, REQUIRED_FIELDS } from './columns'
+import type { WinTable } from './winTable'
+
+/** Null when the file has only one table. */
+export const getTableName = (
+    tables: WinTable[],
+    index: number,
+): string | null =>
+    tables.length === 1
+        ? null
+        : (tables[index].sheetName ?? `Table ${index + 1}`)
+
+const getTableWarning = ({
+    fields,
+    detectedDateOrder,
+}: WinTable): string | null => {
+    const missingLabels = REQUIRED_FIELDS.filter(
+        field => !fields.includes(field),
+    ).map(field => COLUMN_FIELD_LABELS[field])
+    if (missingLabels.length > 0) {
+        return `No column is matched to ${missingLabels.join(' or ')}, so these rows can’t be imported yet.`
+    }
+    return detectedDateOrder === 'monthFirst'
+        ? 'These dates only make sense with the month first, like 12/31/2026. You can switch that under Columns.'
+        : null
+}
+
+/** What the user should check in the included tables. */
+export const listTableWarnings = (tables: WinTable[]): string[] =>
+    tables.flatMap((table, index) => {
+        const warning = table.isIncluded && getTableWarning(table)
+        if (!warning) {
+            return []
+        }
+        const name = getTableName(tables, index)
+        return name === null ? warning : `${name}: ${warning}`
+    })

@@ -1,0 +1,36 @@
+import sumBy from 'lodash/sumBy'
+import {
+    createRowLimitError,
+    MAX_ROW_COUNT,
+    ImportRefusedError,
+} from '../../../models/import/limits'
+import { findWinTables, type WinTable } from '../../../models/import/winTable'
+import type { PickedFile } from '../../../types/device'
+import { parseCsv } from './csv'
+import { decodeText, readFileBytes } from './fileContent'
+import { parseWorkbook } from './workbook'
+import { isZipArchive } from './zip'
+
+/** Resolves to at least one table, or rejects with ImportRefusedError. The file's name is not used. */
+export const readWinFile = async (file: PickedFile): Promise<WinTable[]> => {
+    const bytes = await readFileBytes(file)
+    const sheets = isZipArchive(bytes)
+        ? parseWorkbook(bytes)
+        : parseCsv(decodeText(bytes))
+    const tables = sheets.flatMap(findWinTables)
+    if (tables.length === 0) {
+        throw new ImportRefusedError(
+            'There is no table of wins in this file. Choose a spreadsheet saved as .xlsx, CSV or TSV, with a Date column and a Prize column.',
+        )
+    }
+    const rowCount = sumBy(tables, table => table.rows.length)
+    if (rowCount === 0) {
+        throw new ImportRefusedError(
+            'This file has headings, but no wins under them.',
+        )
+    }
+    if (rowCount > MAX_ROW_COUNT) {
+        throw createRowLimitError('rows')
+    }
+    return tables.filter(table => table.rows.length > 0)
+}

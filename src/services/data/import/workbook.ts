@@ -1,0 +1,144 @@
+// Metro inlines these named imports, so SheetJS is evaluated when the first workbook is opened.
+import {
+    type CellObject,
+    read,
+    SSF,
+    utils,
+    type WorkSheet,
+} from '@e965/xlsx/dist/xlsx.mini.min.js'
+import memoize from 'lodash/memoize'
+import sumBy from 'lodash/sumBy'
+import times from 'lodash/times'
+import { FOREIGN_CURRENCY } from '../../../models/import/amounts'
+import {
+    BYTES_PER_MEGABYTE,
+    createRowLimitError,
+    MAX_PARSED_ROW_COUNT,
+    ImportRefusedError,
+} from '../../../models/import/limits'
+import type { Sheet, SheetRow } from '../../../models/import/sheet'
+import { sanitizeText } from '../../../models/text'
+import { getUnpackedByteCount } from './zip'
+
+const MAX_UNPACKED_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE
+const MAX_COLUMN_COUNT = 200
+
+// Below this size the declared range is ignored: formatting alone can extend it to a million rows.
+const RANGE_CHECK_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE
+
+const isDateFormat = memoize(
+    (format: string): boolean =>
+        SSF.is_date(format) && /[dy]|mmm/i.test(format),
+)
+
+/** True for a time, a percentage or a foreign amount, whose number alone would mislead. */
+const hasUnit = memoize(
+    (format: string): boolean =>
+        SSF.is_date(format) ||
+        format.includes('%') ||
+        FOREIGN_CURRENCY.test(format.replaceAll('[$', '[')),
+)
+
+const formatNumber = (
+    value: number,
+    format: string,
+    date1904: boolean,
+): string => {
+    if (isDateFormat(format)) {
+        return SSF.format('yyyy-mm-dd', value, { date1904 })
+    }
+    // A format can hide the pence, so it applies only when there are further decimals to round.
+    const text = String(value)
+    return hasUnit(format) || /\.\d{3}/.test(text)
+        ? SSF.format(format, value)
+        : text
+}
+
+const formatCell = (
+    cell: CellObject | undefined,
+    date1904: boolean,
+): string => {
+    if (cell?.v === undefined) {
+        return ''
+    }
+    if (cell.t === 'e') {
+        return utils.format_cell(cell)
+    }
+    return typeof cell.v === 'number'
+        ? formatNumber(cell.v, String(cell.z ?? 'General'), date1904)
+        : String(cell.v)
+}
+
+/** Every returned row has the same number of cells. */
+const readRows = (sheet: WorkSheet, date1904: boolean): SheetRow[] => {
+    // Object.entries skips the holes of this sparse array.
+    const entries = Object.entries<CellObject[]>(sheet['!data'] ?? [])
+    const columnCount = entries.reduce(
+        (count, [, cells]) => Math.max(count, cells.length),
+        0,
+    )
+    if (columnCount > MAX_COLUMN_COUNT) {
+        throw new ImportRefusedError(
+            `This workbook has more than ${MAX_COLUMN_COUNT} columns. Copy your wins into a new one.`,
+        )
+    }
+    return entries
+        .map(([rowIndex, cells]) => ({
+            rowNumber: Number(rowIndex) + 1,
+            cells: times(columnCount, index =>
+                sanitizeText(formatCell(cells[index], date1904)),
+            ),
+        }))
+        .filter(row => row.cells.some(Boolean))
+}
+
+const countDeclaredRows = (bytes: Uint8Array): number =>
+    sumBy(
+        Object.values(read(bytes, { type: 'array', sheetRows: 1 }).Sheets),
+        sheet => utils.decode_range(sheet['!fullref'] ?? 'A1').e.r + 1,
+    )
+
+const checkWorkbookSize = (bytes: Uint8Array): void => {
+    const byteCount = getUnpackedByteCount(bytes)
+    if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
+        throw new ImportRefusedError(
+            'This workbook is too big to open. Save your wins as a CSV file and import that.',
+        )
+    }
+    if (
+        byteCount > RANGE_CHECK_BYTE_COUNT &&
+        countDeclaredRows(bytes) > MAX_PARSED_ROW_COUNT
+    ) {
+        throw createRowLimitError('rows')
+    }
+}
+
+const readSheets = (bytes: Uint8Array): Sheet[] => {
+    const workbook = read(bytes, {
+        type: 'array',
+        dense: true,
+        cellNF: true,
+        cellText: false,
+        cellHTML: false,
+        cellFormula: false,
+    })
+    const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false
+    return workbook.SheetNames.map(name => ({
+        name,
+        rows: readRows(workbook.Sheets[name], date1904),
+    }))
+}
+
+/** `bytes` must be a ZIP archive. Date cells become YYYY-MM-DD. */
+export const parseWorkbook = (bytes: Uint8Array): Sheet[] => {
+    try {
+        checkWorkbookSize(bytes)
+        return readSheets(bytes)
+    } catch (error) {
+        throw error instanceof ImportRefusedError
+            ? error
+            : new ImportRefusedError(
+                  'This file is damaged, or is not an Excel workbook. Save your wins as .xlsx or CSV and try again.',
+              )
+    }
+}
