@@ -5,6 +5,9 @@ import { useTheme } from '../hooks/useTheme'
 import DueLinkQueueScreen from '../screens/DueLinkQueueScreen'
 import ExportScreen from '../screens/ExportScreen'
 import HelpScreen from '../screens/HelpScreen'
+import ImportLinksScreen from '../screens/ImportLinksScreen'
+import ImportScreen from '../screens/ImportScreen'
+import ImportWinsScreen from '../screens/ImportWinsScreen'
 import LinkFormScreen from '../screens/LinkFormScreen'
 import PasswordResetScreen from '../screens/PasswordResetScreen'
 import PlanAccountScreen from '../screens/PlanAccountScreen'
@@ -86,6 +89,17 @@ const RootNavigator: React.FC = () => {
                     options={{ title: 'Choose your plan' }}
                 />
                 <Stack.Screen name="Export" component={ExportScreen} />
+                <Stack.Screen name="Import" component={ImportScreen} />
+                <Stack.Screen
+                    name="ImportWins"
+                    component={ImportWinsScreen}
+                    options={{ title: 'Import wins' }}
+                />
+                <Stack.Screen
+                    name="ImportLinks"
+                    component={ImportLinksScreen}
+                    options={{ title: 'Import links' }}
+                />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="Help" component={HelpScreen} />
             </Stack.Navigator>

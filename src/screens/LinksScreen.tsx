@@ -42,6 +42,11 @@ const LinksScreen: React.FC = () => {
                     icon="plus"
                     onPress={openLinkForm}
                 />
+                <AppButton
+                    label="Import bookmarks"
+                    variant="text"
+                    onPress={() => navigation.navigate('Import')}
+                />
             </EmptyState>
         )
 

@@ -28,6 +28,12 @@ const MoreScreen: React.FC = () => {
                         description="A spreadsheet of entries and wins"
                         onPress={() => navigation.navigate('Export')}
                     />
+                    <ListRow
+                        icon="tray-arrow-down"
+                        title="Import"
+                        description="Wins from a spreadsheet, links from bookmarks"
+                        onPress={() => navigation.navigate('Import')}
+                    />
                 </Card>
                 <Card>
                     <ListRow

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import React, { useDeferredValue, useState } from 'react'
+import AppButton from '../components/atoms/AppButton'
 import IconButton from '../components/atoms/IconButton'
 import LoadingIndicator from '../components/atoms/LoadingIndicator'
 import EmptyState from '../components/molecules/EmptyState'
@@ -27,6 +28,11 @@ const WinsScreen: React.FC = () => {
                 icon="trophy-outline"
                 title="No wins yet — your first one will be celebrated here.">
                 <RecordWinButton />
+                <AppButton
+                    label="Import a spreadsheet"
+                    variant="text"
+                    onPress={() => navigation.navigate('Import')}
+                />
             </EmptyState>
         )
 

@@ -3,6 +3,7 @@ import type {
     NativeStackNavigationProp,
     NativeStackScreenProps,
 } from '@react-navigation/native-stack'
+import type { ImportParamList } from './importNavigation'
 
 export type TabParamList = {
     Today: undefined
@@ -12,7 +13,7 @@ export type TabParamList = {
     More: undefined
 }
 
-export type RootStackParamList = {
+export type RootStackParamList = ImportParamList & {
     Tabs: NavigatorScreenParams<TabParamList> | undefined
     /** `linkId` fills in a new win from that link. */
     WinForm: { winId?: string; linkId?: string }

@@ -1,0 +1,5 @@
+export type ImportParamList = {
+    Import: undefined
+    ImportWins: undefined
+    ImportLinks: undefined
+}
