@@ -61,8 +61,11 @@ export type System = Awaited<ReturnType<typeof startSystem>>
 
 /** Ends every fault, and lets the phones finish syncing. */
 export const settleSystem = async ({ phones }: System) => {
-    await applyToPhones(phones, phone => {
+    for (const phone of phones) {
         phone.remainingWriteCount = Infinity
+    }
+    await Promise.all(phones.map(phone => phone.launchIfKilled()))
+    await applyToPhones(phones, phone => {
         phone.network.clearInterceptors()
         phone.services.connectivity.setConnected(true)
         phone.store.dispatch(reportLifecycleChange(true))
