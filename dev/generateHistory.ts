@@ -14,6 +14,8 @@ import type { Database } from '../src/services/local/database'
 import { storeEvents } from '../src/services/local/entries'
 
 const UNDO_PROBABILITY = 0.02
+const LINK_PROBABILITY = 0.1
+const NOTES_PROBABILITY = 0.25
 
 const CATEGORY_WEIGHTS: Record<CategoryId, number> = {
     website: 45,
@@ -55,9 +57,15 @@ const PROMOTERS = [
     'Village Hall',
 ]
 
+const NOTES = [
+    'Claim within a month',
+    'Sent my address, and they’ll post it next week',
+    'Tie-breaker, with a photo of the dog',
+]
+
 export interface HistorySize {
     dayCount: number
-    /** The mean. A day has from half to one and a half times as many. */
+    /** The exact mean. A day has from half to one and a half times as many. */
     eventsPerDay: number
     winCount: number
     linkCount: number
@@ -66,24 +74,42 @@ export interface HistorySize {
 const pickCategory = (): CategoryId =>
     faker.helpers.arrayElement(WEIGHTED_CATEGORIES)
 
+/** Opposite deviations come in pairs, so that the total is exact. */
+const generateEventCounts = ({
+    dayCount,
+    eventsPerDay,
+}: HistorySize): number[] => {
+    const deviations = times(Math.floor(dayCount / 2), () =>
+        faker.number.int(eventsPerDay / 2),
+    ).flatMap(deviation => [deviation, -deviation])
+    return faker.helpers.shuffle(
+        times(dayCount, index => eventsPerDay + (deviations[index] ?? 0)),
+    )
+}
+
 const generateDayEvents = (
     dayDate: DayDate,
-    meanCount: number,
+    eventCount: number,
+    links: CompLink[],
 ): EntryEvent[] => {
-    const eventCount = faker.number.int({
-        min: meanCount / 2,
-        max: meanCount * 1.5,
-    })
+    const enteredLinks = links.filter(
+        ({ lastEnteredDate }) =>
+            lastEnteredDate !== null && lastEnteredDate > dayDate,
+    )
     const events = times(eventCount).flatMap(index => {
+        const link =
+            enteredLinks.length > 0 && faker.datatype.boolean(LINK_PROBABILITY)
+                ? faker.helpers.arrayElement(enteredLinks)
+                : null
         const entry: EntryEvent = {
             id: faker.string.uuid(),
             dayDate,
-            category: pickCategory(),
+            category: link?.category ?? pickCategory(),
             delta: 1,
             createdAt: new Date(
                 Date.parse(dayDate) + index * 20_000 + faker.number.int(19_999),
             ).toISOString(),
-            linkId: null,
+            linkId: link?.id ?? null,
             syncedAt: null,
         }
         return faker.datatype.boolean(UNDO_PROBABILITY)
@@ -105,7 +131,9 @@ const generateWin = (today: DayDate, dayCount: number): Win => {
         promoter: faker.helpers.arrayElement(PROMOTERS),
         category: pickCategory(),
         notifiedBy: faker.helpers.arrayElement(['email', 'dm', 'post']),
-        notes: null,
+        notes: faker.datatype.boolean(NOTES_PROBABILITY)
+            ? faker.helpers.arrayElement(NOTES)
+            : null,
         deliveryStatus:
             ageInDays < 45 && faker.datatype.boolean() ? 'pending' : 'received',
         imported: false,
@@ -147,10 +175,12 @@ export const generateHistory = async (
     seed: number,
 ): Promise<void> => {
     faker.seed(seed)
-    for (let ageInDays = size.dayCount - 1; ageInDays >= 0; ageInDays--) {
+    const links = times(size.linkCount, () => generateLink(today))
+    for (const [index, eventCount] of generateEventCounts(size).entries()) {
+        const dayDate = addDays(today, index + 1 - size.dayCount)
         await storeEvents(
             database,
-            generateDayEvents(addDays(today, -ageInDays), size.eventsPerDay),
+            generateDayEvents(dayDate, eventCount, links),
         )
     }
     await storeRecords(
@@ -158,9 +188,5 @@ export const generateHistory = async (
         WIN_COLLECTION,
         times(size.winCount, () => generateWin(today, size.dayCount)),
     )
-    await storeRecords(
-        database,
-        LINK_COLLECTION,
-        times(size.linkCount, () => generateLink(today)),
-    )
+    await storeRecords(database, LINK_COLLECTION, links)
 }
