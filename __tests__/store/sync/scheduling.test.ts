@@ -1,5 +1,8 @@
 import { FakeServer } from '../../../dev/stand-ins/fakeServer/fakeServer'
-import { selectUnsentCount } from '../../../src/store/backup/queueSelectors'
+import {
+    selectFailedCount,
+    selectUnsentCount,
+} from '../../../src/store/backup/queueSelectors'
 import { selectBackupStatus } from '../../../src/store/backup/statusSelectors'
 import { turnOffBackup } from '../../../src/store/backup/thunks'
 import { reportLifecycleChange } from '../../../src/store/calendar/thunks'
@@ -205,6 +208,31 @@ describe('the backoff', () => {
         await jest.advanceTimersByTimeAsync(0)
 
         expect(countCloudEntries()).toBe(1)
+    })
+})
+
+describe("a proxy's 403", () => {
+    const respondWithBlockPage = respondWith(403, '<html>Blocked</html>')
+
+    it('is retried when every request gets it', async () => {
+        phone.network.interceptAll('/sync/push', respondWithBlockPage)
+        phone.network.interceptAll('/sync/status', respondWithBlockPage)
+        await addEntries(phone, 2)
+        await waitForSync()
+
+        phone.network.clearInterceptors()
+        await jest.advanceTimersByTimeAsync(2000)
+
+        expect(countCloudEntries()).toBe(2)
+    })
+
+    it('fails the batch when only its push gets it', async () => {
+        phone.network.interceptNext('/sync/push', respondWithBlockPage)
+
+        await addEntries(phone, 2)
+        await waitForSync()
+
+        expect(phone.select(selectFailedCount)).toBe(2)
     })
 })
 

@@ -11,7 +11,7 @@ import {
 } from '../../local/collections'
 import { ApiError, getErrorDetails, hasErrorCode } from '../../network/apiError'
 import type { Schemas } from '../../network/schemas'
-import { pushRecords } from '../../network/syncRequests'
+import { getSyncStatus, pushRecords } from '../../network/syncRequests'
 import { type Batch, countRecords, isBatchFull, readBatch } from './batch'
 import type { SyncContext } from './context'
 import { markEvents, markRecords } from './marks'
@@ -52,6 +52,10 @@ const sendBatch = async (
         )
         if (isCursorConflict || !getErrorDetails(error).isRefusal) {
             throw error
+        }
+        if (hasErrorCode(error, 'unexpected_response')) {
+            // The 4xx is a proxy's. If it refuses every request, this rejects and the batch stays queued.
+            await getSyncStatus(http)
         }
         return {
             acceptedIds: [],
