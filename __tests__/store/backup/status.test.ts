@@ -140,6 +140,15 @@ describe('the backup notice', () => {
 
         expect(phone.select(selectBackupNotice)).toBe('off')
     })
+
+    it('shows again when more records fail after a dismissal', async () => {
+        await refuseChanges()
+        await phone.dispatch(dismissBackupNotice())
+
+        await refuseChanges()
+
+        expect(phone.select(selectBackupNotice)).toBe('failed')
+    })
 })
 
 describe('failed records', () => {

@@ -15,10 +15,17 @@ import { pullRequested, pullStarted } from './slice'
 const pushNextBatch =
     (context: SyncContext, cursor: string): AppThunk<Promise<boolean>> =>
     async dispatch => {
-        const { acceptedCount, hasMore } = await pushBatch(context, cursor)
+        const { acceptedCount, rejectedCount, hasMore } = await pushBatch(
+            context,
+            cursor,
+        )
         if (acceptedCount > 0) {
             const lastBackupAt = context.clock.getNow().toISOString()
             await dispatch(updateBackup({ lastBackupAt }))
+        }
+        if (rejectedCount > 0) {
+            // A dismissal covers only the records that had failed by then.
+            await dispatch(updateBackup({ dismissedNotice: null }))
         }
         dispatch(pullRequested())
         return hasMore

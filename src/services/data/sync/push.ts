@@ -18,6 +18,7 @@ import { markEvents, markRecords } from './marks'
 
 export interface PushResult {
     acceptedCount: number
+    rejectedCount: number
     /** Whether the batch was too small for the queue. */
     hasMore: boolean
 }
@@ -111,5 +112,9 @@ export const pushBatch = async (
     if (marksById.size < countRecords(batch)) {
         throw new ApiError('unexpected_response')
     }
-    return { acceptedCount: acceptedIds.length, hasMore: isBatchFull(batch) }
+    return {
+        acceptedCount: acceptedIds.length,
+        rejectedCount: rejectedRecords.length,
+        hasMore: isBatchFull(batch),
+    }
 }
