@@ -137,6 +137,17 @@ describe('restoreFromCloud', () => {
         expect(phone.network.getRequests('/sync/push')).toEqual([])
     })
 
+    it('does not block pushes while its pages time out', async () => {
+        phone.network.interceptNext('/sync/pull', passRequest)
+        phone.network.interceptAll('/sync/pull', delayResponseBy(60_000))
+        await phone.dispatch(restoreFromCloud())
+
+        await addEntries(phone, 2)
+        await jest.advanceTimersByTimeAsync(20_000)
+
+        expect(backup.getStatus().entryCount).toBe(10)
+    })
+
     it('is not retried when its first page fails', async () => {
         phone.network.interceptNext('/sync/pull', loseRequest)
 

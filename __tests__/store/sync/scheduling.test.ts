@@ -211,6 +211,34 @@ describe('the backoff', () => {
     })
 })
 
+describe('a pull that keeps failing', () => {
+    const failPulls = async interceptor => {
+        phone.network.interceptAll('/sync/pull', interceptor)
+        phone.dispatch(reportLifecycleChange(true))
+        await jest.advanceTimersByTimeAsync(600_000)
+    }
+
+    it('delays no tap by more than a few seconds', async () => {
+        await failPulls(respondWith(400, { code: 'invalid_request' }))
+
+        for (let tapCount = 1; tapCount <= 3; tapCount++) {
+            await addEntries(phone, 1)
+            await jest.advanceTimersByTimeAsync(3000)
+
+            expect(countCloudEntries()).toBe(tapCount)
+        }
+    })
+
+    it('delays a push for its Retry-After', async () => {
+        await failPulls(respondWith(429, '', { 'retry-after': '900' }))
+
+        await addEntries(phone, 1)
+        await jest.advanceTimersByTimeAsync(60_000)
+
+        expect(phone.network.getRequests('/sync/push')).toEqual([])
+    })
+})
+
 describe("a proxy's 403", () => {
     const respondWithBlockPage = respondWith(403, '<html>Blocked</html>')
 

@@ -8,7 +8,7 @@ import {
 import { selectIsForeground } from '../calendar/slice'
 import { selectHasPremiumFeatures } from '../plan/selectors'
 import type { RootState } from '../types'
-import { selectIsConnected } from './slice'
+import { selectFailureCount, selectIsConnected } from './slice'
 
 // Connectivity is left out: a wrong "offline" from the system must not stop a backup.
 const selectCanSync = (state: RootState): boolean =>
@@ -19,10 +19,10 @@ const selectIsBackupActive = (state: RootState): boolean =>
     selectIsBackupOn(state) &&
     selectHasPremiumFeatures(state)
 
-/** A restore goes first, because it takes what the server already has out of the queue. */
+/** A restore goes first unless it is failing, because it takes what the server already has out of the queue. */
 export const selectIsPushDue = (state: RootState): boolean =>
     selectIsBackupActive(state) &&
-    !selectIsRestoring(state) &&
+    (!selectIsRestoring(state) || selectFailureCount(state) > 0) &&
     selectUnsentCount(state) > 0
 
 export const selectIsPullDue = (state: RootState): boolean => {

@@ -9,7 +9,7 @@ import { selectBackup } from '../backup/selectors'
 import { updateBackup } from '../backup/updateBackup'
 import type { AppThunk } from '../types'
 import { selectIsPullDue, selectIsPushDue } from './selectors'
-import { pullRequested, pullStarted } from './slice'
+import { pullRequested, pullStarted, syncSucceeded } from './slice'
 
 /** Resolves to whether more records are waiting behind the batch. */
 const pushNextBatch =
@@ -27,6 +27,8 @@ const pushNextBatch =
             // A dismissal covers only the records that had failed by then.
             await dispatch(updateBackup({ dismissedNotice: null }))
         }
+        // Resets the backoff even if the pull that follows fails.
+        dispatch(syncSucceeded())
         dispatch(pullRequested())
         return hasMore
     }

@@ -37,6 +37,7 @@ const waitUntil = (
 
 const attemptSync = async (listener: Listener): Promise<void> => {
     const { dispatch, getState } = listener
+    const wasPushDue = selectIsPushDue(getState())
     try {
         await dispatch(
             runSyncOperation(context => dispatch(runSyncCycle(context))),
@@ -47,14 +48,16 @@ const attemptSync = async (listener: Listener): Promise<void> => {
             return
         }
         dispatch(syncFailed())
-        const delayMs = Math.max(
-            getBackoffMs(selectFailureCount(getState())),
-            getErrorDetails(error).retryAfterMs ?? 0,
-        )
+        const { retryAfterMs = 0 } = getErrorDetails(error)
+        const backoffMs = getBackoffMs(selectFailureCount(getState()))
+        // A small push can succeed where a pull keeps failing.
+        const canPushEarly = !wasPushDue && retryAfterMs === 0
         await waitUntil(
             listener,
-            state => selectFailureCount(state) === 0,
-            delayMs,
+            state =>
+                selectFailureCount(state) === 0 ||
+                (canPushEarly && selectIsPushDue(state)),
+            Math.max(backoffMs, retryAfterMs),
         )
     }
 }
