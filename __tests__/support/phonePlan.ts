@@ -4,10 +4,14 @@ import type { Phone } from './phone'
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000
 
-export const endTrial = (phone: Phone) => {
-    phone.services.clock.offsetMs += 15 * MS_PER_DAY
+const advanceClock = (phone: Phone, dayCount: number) => {
+    phone.services.clock.offsetMs += dayCount * MS_PER_DAY
     phone.dispatch(readClock())
 }
+
+export const endTrial = (phone: Phone) => advanceClock(phone, 15)
+
+export const endPremium = (phone: Phone) => advanceClock(phone, 400)
 
 export const purchasePremium = (phone: Phone) =>
     phone.dispatch(callBilling('purchaseYearly'))

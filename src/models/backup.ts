@@ -2,7 +2,13 @@ import clamp from 'lodash/clamp'
 import type { Instant } from './day'
 
 /** Why Today shows a notice about backup. */
-export type BackupNotice = 'off' | 'signInAgain' | 'cloudDeleted' | 'failed'
+export type BackupNotice =
+    | 'off'
+    /** Backup is on, but the trial or premium has ended. */
+    | 'planEnded'
+    | 'signInAgain'
+    | 'cloudDeleted'
+    | 'failed'
 
 /** Both counts are of entries, wins and links, without undone or deleted ones. */
 export interface Restore {

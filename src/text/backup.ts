@@ -4,9 +4,11 @@ import type { BackupStatus } from '../store/backup/statusSelectors'
 export const BACKUP_STATUS_TEXTS: Record<BackupStatus, string> = {
     cloudDeleted: 'Off, because your cloud data was deleted.',
     failed: 'Some changes couldn’t be backed up.',
-    locked: 'Part of Premium. Your changes are sent once you upgrade.',
+    locked: 'Part of Premium. New comps are kept on this phone only.',
     off: 'Off. New comps are kept on this phone only.',
     offline: 'Waiting for a connection.',
+    planEnded:
+        'Stopped on the free plan. Your changes are sent once you upgrade.',
     restoring: 'Restoring from the cloud…',
     retrying: 'Can’t reach Luckpenny. We’ll keep trying.',
     sending: 'Backing up…',
@@ -18,5 +20,6 @@ export const BACKUP_NOTICE_TEXTS: Record<BackupNotice, string> = {
     cloudDeleted: 'Cloud data deleted. Backup is off',
     failed: 'Some changes weren’t backed up',
     off: 'Backup is off. Turn it on?',
+    planEnded: 'Backup has stopped',
     signInAgain: 'Sign in again to keep backing up',
 }

@@ -25,7 +25,7 @@ import {
     startPhone,
     waitForSync,
 } from '../../support/phone'
-import { endTrial } from '../../support/phonePlan'
+import { endPremium, endTrial, purchasePremium } from '../../support/phonePlan'
 import { winFactory } from '../../test-data/records'
 
 const win = winFactory.build()
@@ -55,6 +55,11 @@ const expireTokens = async () => {
     await waitForSync()
 }
 
+const endTrialWithBackupOff = async () => {
+    await phone.dispatch(turnOffBackup())
+    endTrial(phone)
+}
+
 const deleteOnOtherPhone = async () => {
     const otherPhone = await startBackedUpPhone(server)
     await otherPhone.dispatch(deleteCloudData())
@@ -76,7 +81,8 @@ describe('the backup status', () => {
             () => phone.services.connectivity.setConnected(false),
         ],
         ['retrying', null, failPush],
-        ['locked', null, () => endTrial(phone)],
+        ['locked', null, endTrialWithBackupOff],
+        ['planEnded', 'planEnded', () => endTrial(phone)],
         ['off', 'off', () => phone.dispatch(turnOffBackup())],
         ['failed', 'failed', refuseChanges],
         ['signInAgain', 'signInAgain', expireTokens],
@@ -87,6 +93,20 @@ describe('the backup status', () => {
         expect(phone.select(selectBackupStatus)).toBe(status)
         expect(phone.select(selectBackupNotice)).toBe(notice)
     })
+
+    it.each([
+        ['off', () => phone.dispatch(turnOffBackup())],
+        ['planEnded', () => endTrial(phone)],
+    ])(
+        'is %s when signing in again would not resume backup',
+        async (status, changeState) => {
+            await expireTokens()
+
+            await changeState()
+
+            expect(phone.select(selectBackupStatus)).toBe(status)
+        },
+    )
 })
 
 describe('the last backup time', () => {
@@ -119,6 +139,7 @@ describe('the backup notice', () => {
 
     it.each([
         ['off', () => phone.dispatch(turnOffBackup())],
+        ['planEnded', () => endTrial(phone)],
         ['failed', refuseChanges],
         ['signInAgain', expireTokens],
         ['cloudDeleted', deleteOnOtherPhone],
@@ -129,6 +150,14 @@ describe('the backup notice', () => {
         phone = await restartPhone(phone)
 
         expect(phone.select(selectBackupNotice)).toBeNull()
+    })
+
+    it('shows when premium lapses', async () => {
+        await purchasePremium(phone)
+
+        endPremium(phone)
+
+        expect(phone.select(selectBackupNotice)).toBe('planEnded')
     })
 
     it('shows again when a dismissed reason ends and returns', async () => {

@@ -17,6 +17,7 @@ import {
 import { selectBackupStatus } from '../../store/backup/statusSelectors'
 import { retryBackup, turnOffBackup } from '../../store/backup/thunks'
 import { selectToday } from '../../store/calendar/slice'
+import { selectHasPremiumFeatures } from '../../store/plan/selectors'
 import { BACKUP_STATUS_TEXTS } from '../../text/backup'
 import { SPACING } from '../../theme/metrics'
 import AppButton from '../atoms/AppButton'
@@ -35,7 +36,7 @@ const BackupCard: React.FC = () => {
     const unsentCount = useAppSelector(selectUnsentCount)
     const failedCount = useAppSelector(selectFailedCount)
     const today = useAppSelector(selectToday)
-    const isLocked = status === 'locked'
+    const isLocked = !useAppSelector(selectHasPremiumFeatures)
 
     return (
         <Card>

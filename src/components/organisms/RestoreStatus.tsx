@@ -3,6 +3,7 @@ import React from 'react'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { selectBackup } from '../../store/backup/selectors'
 import { selectBackupStatus } from '../../store/backup/statusSelectors'
+import { selectHasPremiumFeatures } from '../../store/plan/selectors'
 import { BACKUP_STATUS_TEXTS } from '../../text/backup'
 import AppButton from '../atoms/AppButton'
 import EmptyState from '../molecules/EmptyState'
@@ -13,6 +14,7 @@ const RestoreStatus: React.FC = () => {
     const navigation = useNavigation()
     const { isCloudDeleted, restore } = useAppSelector(selectBackup)
     const status = useAppSelector(selectBackupStatus)
+    const hasPremiumFeatures = useAppSelector(selectHasPremiumFeatures)
 
     if (isCloudDeleted) {
         return (
@@ -43,9 +45,9 @@ const RestoreStatus: React.FC = () => {
             icon="cloud-check-outline"
             title="Your comps are back"
             message={
-                status === 'locked'
-                    ? 'Upgrade to Premium to back up new ones too.'
-                    : 'Backup is on for this phone too.'
+                hasPremiumFeatures
+                    ? 'Backup is on for this phone too.'
+                    : 'Upgrade to Premium to back up new ones too.'
             }>
             <AppButton label="Done" onPress={() => navigation.goBack()} />
         </EmptyState>

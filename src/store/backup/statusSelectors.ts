@@ -13,7 +13,7 @@ import { selectBackup, selectIsRestoring } from './selectors'
 
 export type BackupStatus =
     | BackupNotice
-    /** The basic plan has no continuous backup. */
+    /** Backup is off, and the basic plan cannot turn it on. */
     | 'locked'
     | 'offline'
     /** The phone has a network, and the last attempt failed. */
@@ -23,6 +23,12 @@ export type BackupStatus =
     | 'upToDate'
 
 const selectActiveStatus = (state: RootState): BackupStatus => {
+    if (selectMustSignInAgain(state)) {
+        return 'signInAgain'
+    }
+    if (selectFailedCount(state) > 0) {
+        return 'failed'
+    }
     if (!selectIsConnected(state)) {
         return 'offline'
     }
@@ -36,31 +42,29 @@ const selectActiveStatus = (state: RootState): BackupStatus => {
 }
 
 export const selectBackupStatus = (state: RootState): BackupStatus => {
-    if (selectMustSignInAgain(state)) {
-        return 'signInAgain'
-    }
     if (selectIsRestoring(state)) {
         return selectActiveStatus(state)
     }
-    if (!selectHasPremiumFeatures(state)) {
-        return 'locked'
-    }
     const { isOn, isCloudDeleted } = selectBackup(state)
+    if (!selectHasPremiumFeatures(state)) {
+        return isOn ? 'planEnded' : 'locked'
+    }
     if (!isOn) {
         return isCloudDeleted ? 'cloudDeleted' : 'off'
     }
-    return selectFailedCount(state) > 0 ? 'failed' : selectActiveStatus(state)
+    return selectActiveStatus(state)
 }
 
 /** The reason for a notice on Today, whether or not the user has dismissed it. */
 export const selectNoticeReason = (state: RootState): BackupNotice | null => {
-    if (!selectIsReady(state) || !selectHasPremiumFeatures(state)) {
+    if (!selectIsReady(state)) {
         return null
     }
     const status = selectBackupStatus(state)
     switch (status) {
         case 'off':
             return selectHasRecords(state) ? status : null
+        case 'planEnded':
         case 'signInAgain':
         case 'cloudDeleted':
         case 'failed':
