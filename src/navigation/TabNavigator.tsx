@@ -73,6 +73,8 @@ const TabNavigator: React.FC = () => {
                         end: -12,
                         color: colors.onFill,
                         fontFamily: FONT_FAMILIES.bold,
+                        // The badge cannot be wider than the icon, and must fit "99+".
+                        fontSize: 11,
                     },
                 }}
             />

@@ -4,6 +4,7 @@ import Swipeable, {
     type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useTheme } from '../../hooks/useTheme'
+import { SPACING } from '../../theme/metrics'
 import AppButton from '../atoms/AppButton'
 import Touchable from '../atoms/Touchable'
 
@@ -78,7 +79,7 @@ const DeletableRow: React.FC<DeletableRowProps> = ({
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     content: { flex: 1 },
-    deleteButton: { borderRadius: 0 },
+    deleteButton: { alignSelf: 'center', marginRight: SPACING.sm },
 })
 
 export default DeletableRow

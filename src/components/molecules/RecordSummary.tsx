@@ -7,15 +7,16 @@ import AppText from '../atoms/AppText'
 import CategoryBadge from '../atoms/CategoryBadge'
 
 const SEPARATOR = ' · '
+const NO_BREAK_SPACE = '\u00a0'
 
 interface RecordSummaryProps {
     category: CategoryId | null
     title: string
     /** Null items are omitted. */
     details: (string | null)[]
-    /** The last detail. An urgent one has the accent colour. */
+    /** The last detail, kept on one line. An urgent one has the accent colour. */
     status?: StatusText | null
-    /** Shown at the end, or below the text when it would leave too little width. */
+    /** Shown after the title, or below it when it would leave too little width. */
     children?: React.ReactNode
 }
 
@@ -30,23 +31,28 @@ const RecordSummary: React.FC<RecordSummaryProps> = ({
     <View style={styles.summary}>
         <CategoryBadge category={category} />
         <View style={styles.content}>
-            <View style={styles.text}>
-                <AppText variant="bodyStrong" numberOfLines={2}>
+            <View style={styles.titleLine}>
+                <AppText
+                    variant="bodyStrong"
+                    numberOfLines={2}
+                    style={styles.title}>
                     {title}
                 </AppText>
-                <AppText variant="caption" color="secondaryText">
-                    {details.filter(detail => detail !== null).join(SEPARATOR)}
-                    {status && SEPARATOR}
-                    {status?.isUrgent ? (
-                        <AppText variant="captionStrong" color="accent">
-                            {status.text}
-                        </AppText>
-                    ) : (
-                        status?.text
-                    )}
-                </AppText>
+                {children ? (
+                    <View style={styles.trailing}>{children}</View>
+                ) : null}
             </View>
-            {children ? <View style={styles.trailing}>{children}</View> : null}
+            <AppText variant="caption" color="secondaryText">
+                {details.filter(detail => detail !== null).join(SEPARATOR)}
+                {status && SEPARATOR}
+                {status && (
+                    <AppText
+                        variant={status.isUrgent ? 'captionStrong' : 'caption'}
+                        color={status.isUrgent ? 'accent' : 'secondaryText'}>
+                        {status.text.replaceAll(' ', NO_BREAK_SPACE)}
+                    </AppText>
+                )}
+            </AppText>
         </View>
     </View>
 )
@@ -59,14 +65,14 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.md,
         paddingLeft: SPACING.md,
     },
-    content: {
-        flex: 1,
+    content: { flex: 1 },
+    titleLine: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        alignItems: 'center',
+        alignItems: 'baseline',
         columnGap: SPACING.sm,
     },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
     trailing: { paddingRight: SPACING.md },
 })
 
