@@ -6,6 +6,7 @@ import { entryEventFactory } from '../test-data/records'
 let services
 
 beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation()
     services = await launchApp({ events: entryEventFactory.buildList(2) })
 })
 

@@ -36,8 +36,10 @@ export const captureOutcome = async <Value>(
     try {
         return { isSuccess: true, value: await operation() }
     } catch (error) {
-        return error instanceof ApiError
-            ? createFailure(error.code, error.details.fieldErrors)
-            : createFailure('device_error')
+        if (error instanceof ApiError) {
+            return createFailure(error.code, error.details.fieldErrors)
+        }
+        console.warn('An account or backup operation failed.', error)
+        return createFailure('device_error')
     }
 }

@@ -73,6 +73,7 @@ export const loadStoredData =
             await dispatch(loadAccount())
             dispatch(startupStatusChanged('ready'))
         } catch (error) {
+            console.warn('The stored data was not loaded.', error)
             dispatch(
                 startupStatusChanged(
                     error instanceof UnsupportedFormatError
