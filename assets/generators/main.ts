@@ -1,6 +1,6 @@
 // Requires rsvg-convert (librsvg) and convert (ImageMagick) on PATH.
 import { execFileSync } from 'node:child_process'
-import { mkdirSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 import { createConfettiAnimation } from './confetti'
 import {
@@ -13,6 +13,9 @@ import { createFanfareSound, createTapSound } from './sounds'
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res'
 const IOS_CATALOG_DIRECTORY = 'ios/Luckpenny/Images.xcassets'
+
+const FONT_PACKAGE_DIRECTORY = 'node_modules/@expo-google-fonts/nunito'
+const FONT_WEIGHTS = { Regular: 400, SemiBold: 600, Bold: 700, ExtraBold: 800 }
 
 const ANDROID_DENSITY_SCALES = {
     mdpi: 1,
@@ -56,6 +59,23 @@ const writeSharedAssets = (): void => {
     )
 }
 
+// Android selects a font by its file name, and iOS by its PostScript name.
+const copyFonts = (): void => {
+    for (const [name, weight] of Object.entries(FONT_WEIGHTS)) {
+        const variant = `${weight}${name}`
+        writeAsset(
+            `assets/fonts/Nunito-${name}.ttf`,
+            readFileSync(
+                `${FONT_PACKAGE_DIRECTORY}/${variant}/Nunito_${variant}.ttf`,
+            ),
+        )
+    }
+    writeAsset(
+        'assets/fonts/OFL.txt',
+        readFileSync(`${FONT_PACKAGE_DIRECTORY}/LICENSE_FONT`),
+    )
+}
+
 const writeAndroidImages = (): void => {
     for (const [resourceType, name, widthDp, svg] of ANDROID_IMAGES) {
         for (const [density, scale] of Object.entries(ANDROID_DENSITY_SCALES)) {
@@ -82,5 +102,6 @@ const writeIosImages = (): void => {
 }
 
 writeSharedAssets()
+copyFonts()
 writeAndroidImages()
 writeIosImages()
