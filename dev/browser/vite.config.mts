@@ -2,6 +2,9 @@ import { transformAsync } from '@babel/core'
 import { defineConfig, type Plugin } from 'vite'
 import { createServerProxy } from './serverProxy.mts'
 
+const SERVER_HOST = process.env.SERVER_HOST ?? '127.0.0.1'
+const SERVER_URL = process.env.SERVER_URL ?? `http://${SERVER_HOST}:8000`
+
 // Libraries such as Reanimated ship their browser code as .web files.
 const EXTENSIONS = [
     '.web.tsx',
@@ -42,9 +45,7 @@ export default defineConfig(({ mode }) => ({
         port: 5173,
         strictPort: true,
         proxy: {
-            '/api/': createServerProxy(
-                process.env.SERVER_URL ?? 'http://127.0.0.1:8000',
-            ),
+            '/api/': createServerProxy(SERVER_URL),
         },
     },
     plugins: [createWorkletsPlugin(/\.tsx?$/)],
