@@ -22,16 +22,14 @@ const createMugWorkbook = (valueCell: unknown = 5) =>
         Wins: createSheet([HEADINGS, [DATE_CELL, 'Mug', valueCell]]),
     })
 
-const declareLargestRange = (workbook: Uint8Array, paddingLength: number) => {
+const appendRows = (workbook: Uint8Array, cellXml: string) => {
     const archive = CFB.read(Buffer.from(workbook), { type: 'buffer' })
+    const rowsXml = `<row>${cellXml.repeat(10)}</row>`.repeat(25_000)
     const xml = Buffer.from(CFB.find(archive, SHEET_PATH).content)
         .toString()
-        .replace('A1:C2', 'A1:XFD1048576')
-    CFB.utils.cfb_add(
-        archive,
-        SHEET_PATH,
-        Buffer.from(xml + ' '.repeat(paddingLength)),
-    )
+        .replace('A1:C2', 'A1:J25002')
+        .replace('</sheetData>', `${rowsXml}</sheetData>`)
+    CFB.utils.cfb_add(archive, SHEET_PATH, Buffer.from(xml))
     return CFB.write(archive, { type: 'buffer', fileType: 'zip' })
 }
 
@@ -44,6 +42,34 @@ describe('a workbook of wins', () => {
         expect(await readWinContent(workbook)).toEqual(
             await readWinContent('Date,Prize,Value\n3/9/26,Mug,45.50'),
         )
+    })
+
+    it.each([
+        [59.970000000000006, '"£"#,##0', 5997],
+        [100 / 3, '0', 3333],
+        [12.345, 'General', 1235],
+        [1250, '_-"£"* #,##0.00_-', 125_000],
+        [1250, '[$£-809]#,##0.00', 125_000],
+    ])(
+        'reads %d in the format %s as %d pence',
+        async (value, format, expectedPence) => {
+            const { wins } = await readWinContent(
+                createMugWorkbook(createNumberCell(value, format)),
+            )
+
+            expect(wins[0].valuePence).toBe(expectedPence)
+        },
+    )
+
+    it('keeps the pound sign of a cash prize', async () => {
+        const sheet = createSheet([
+            HEADINGS,
+            [DATE_CELL, createNumberCell(1000, '"£"#,##0')],
+        ])
+
+        const { wins } = await readWinContent(createWorkbook({ Wins: sheet }))
+
+        expect(wins[0].item).toBe('£1,000')
     })
 
     it('reads the 1904 date system', async () => {
@@ -88,18 +114,24 @@ describe('a workbook of wins', () => {
         })
     })
 
-    it('ignores the declared range of a small sheet', async () => {
+    it('does not count rows that are only formatted towards the limit', async () => {
         const { wins } = await readWinContent(
-            declareLargestRange(createMugWorkbook(), 0),
+            appendRows(createMugWorkbook(), '<c s="1"/>'),
         )
 
         expect(wins).toHaveLength(1)
     })
 
-    it('is refused when a large sheet declares too many rows', async () => {
+    it('is refused when it has too many filled rows', async () => {
         await expect(
-            readWinContent(declareLargestRange(createMugWorkbook(), 3e6)),
+            readWinContent(appendRows(createMugWorkbook(), '<c><v>1</v></c>')),
         ).rejects.toThrow('more than 20,000 rows')
+    })
+
+    it('is refused by name in the .xls format', async () => {
+        const bytes = CFB.write(CFB.utils.cfb_new(), { type: 'buffer' })
+
+        await expect(readWinContent(bytes)).rejects.toThrow('such as .xls,')
     })
 
     it('is refused when it would unpack to 1 GB', async () => {

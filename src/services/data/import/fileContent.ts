@@ -21,5 +21,8 @@ export const readFileBytes = async (file: PickedFile): Promise<Uint8Array> => {
     return bytes
 }
 
+export const hasSignature = (bytes: Uint8Array, signature: string): boolean =>
+    String.fromCharCode(...bytes.subarray(0, signature.length)) === signature
+
 export const decodeText = (bytes: Uint8Array): string =>
     legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')

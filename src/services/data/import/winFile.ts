@@ -8,12 +8,17 @@ import { findWinTables, type WinTable } from '../../../models/import/winTable'
 import type { PickedFile } from '../../../types/device'
 import { parseCsv } from './csv'
 import { decodeText, readFileBytes } from './fileContent'
-import { parseWorkbook } from './workbook'
+import { isCompoundFile, parseWorkbook } from './workbook'
 import { isZipArchive } from './zip'
 
 /** Resolves to at least one table, or rejects with ImportRefusedError. The file's name is not used. */
 export const readWinFile = async (file: PickedFile): Promise<WinTable[]> => {
     const bytes = await readFileBytes(file)
+    if (isCompoundFile(bytes)) {
+        throw new ImportRefusedError(
+            'This is an old Office file, such as .xls, or it has a password. Save your wins as .xlsx or CSV, without a password.',
+        )
+    }
     const sheets = isZipArchive(bytes)
         ? parseWorkbook(bytes)
         : parseCsv(decodeText(bytes))

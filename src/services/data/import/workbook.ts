@@ -1,12 +1,14 @@
 // Metro inlines these named imports, so SheetJS is evaluated when the first workbook is opened.
 import {
     type CellObject,
+    CFB,
     read,
     SSF,
     utils,
     type WorkSheet,
 } from '@e965/xlsx/dist/xlsx.mini.min.js'
 import memoize from 'lodash/memoize'
+import round from 'lodash/round'
 import sumBy from 'lodash/sumBy'
 import times from 'lodash/times'
 import { FOREIGN_CURRENCY } from '../../../models/import/amounts'
@@ -18,13 +20,15 @@ import {
 } from '../../../models/import/limits'
 import type { Sheet, SheetRow } from '../../../models/import/sheet'
 import { sanitizeText } from '../../../models/text'
+import { decodeText, hasSignature } from './fileContent'
 import { getUnpackedByteCount } from './zip'
 
 const MAX_UNPACKED_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE
 const MAX_COLUMN_COUNT = 200
 
-// Below this size the declared range is ignored: formatting alone can extend it to a million rows.
-const RANGE_CHECK_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE
+// A smaller workbook is parsed quickly enough without counting its rows first.
+const ROW_CHECK_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE
+const CELL_VALUE_END_TAG = /<\/(v|is)>/
 
 const isDateFormat = memoize(
     (format: string): boolean =>
@@ -47,11 +51,11 @@ const formatNumber = (
     if (isDateFormat(format)) {
         return SSF.format('yyyy-mm-dd', value, { date1904 })
     }
-    // A format can hide the pence, so it applies only when there are further decimals to round.
-    const text = String(value)
-    return hasUnit(format) || /\.\d{3}/.test(text)
+    // A cash prize keeps its pound sign, but a format must not round the pence away.
+    const isWholePounds = format.includes('£') && Number.isInteger(value)
+    return hasUnit(format) || isWholePounds
         ? SSF.format(format, value)
-        : text
+        : String(round(value, 2))
 }
 
 const formatCell = (
@@ -92,11 +96,19 @@ const readRows = (sheet: WorkSheet, date1904: boolean): SheetRow[] => {
         .filter(row => row.cells.some(Boolean))
 }
 
-const countDeclaredRows = (bytes: Uint8Array): number =>
-    sumBy(
-        Object.values(read(bytes, { type: 'array', sheetRows: 1 }).Sheets),
-        sheet => utils.decode_range(sheet['!fullref'] ?? 'A1').e.r + 1,
+/** A sheet's declared range is no measure: it includes rows that are only formatted. */
+const countFilledRows = (bytes: Uint8Array): number => {
+    const entries: { content?: Uint8Array }[] = CFB.read(bytes, {
+        type: 'array',
+    }).FileIndex
+    return sumBy(
+        entries,
+        ({ content }) =>
+            decodeText(new Uint8Array(content ?? []))
+                .split('</row>')
+                .filter(rowXml => CELL_VALUE_END_TAG.test(rowXml)).length,
     )
+}
 
 const checkWorkbookSize = (bytes: Uint8Array): void => {
     const byteCount = getUnpackedByteCount(bytes)
@@ -106,8 +118,8 @@ const checkWorkbookSize = (bytes: Uint8Array): void => {
         )
     }
     if (
-        byteCount > RANGE_CHECK_BYTE_COUNT &&
-        countDeclaredRows(bytes) > MAX_PARSED_ROW_COUNT
+        byteCount > ROW_CHECK_BYTE_COUNT &&
+        countFilledRows(bytes) > MAX_PARSED_ROW_COUNT
     ) {
         throw createRowLimitError('rows')
     }
@@ -128,6 +140,10 @@ const readSheets = (bytes: Uint8Array): Sheet[] => {
         rows: readRows(workbook.Sheets[name], date1904),
     }))
 }
+
+/** The container of an .xls workbook, and of an .xlsx workbook with a password. */
+export const isCompoundFile = (bytes: Uint8Array): boolean =>
+    hasSignature(bytes, '\xD0\xCF\x11\xE0')
 
 /** `bytes` must be a ZIP archive. Date cells become YYYY-MM-DD. */
 export const parseWorkbook = (bytes: Uint8Array): Sheet[] => {

@@ -1,9 +1,11 @@
+import { hasSignature } from './fileContent'
+
 const END_RECORD_SIGNATURE = 0x06054b50
 const END_RECORD_LENGTH = 22
 const ENTRY_HEADER_LENGTH = 46
 
 export const isZipArchive = (bytes: Uint8Array): boolean =>
-    String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04'
+    hasSignature(bytes, 'PK\x03\x04')
 
 /**
  * Sums the sizes in the central directory, because SheetJS unpacks every entry
