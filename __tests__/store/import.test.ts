@@ -131,6 +131,23 @@ describe('two phones that share a backup', () => {
         }
     })
 
+    it('keep an import on the second that is later than an undo on the first', async () => {
+        const server = new FakeServer()
+        const firstPhone = await startBackedUpPhone(server)
+        await importRows(firstPhone, [MUG_ROW])
+        await firstPhone.dispatch(undoLastImport())
+        await waitForSync()
+
+        const secondPhone = await startSignedInPhone(server)
+        await importRows(secondPhone, [MUG_ROW])
+        await secondPhone.dispatch(turnOnBackup())
+        await waitForSync()
+
+        for (const phone of [firstPhone, secondPhone]) {
+            expect(phone.select(selectWins)).toMatchObject([{ item: 'Mug' }])
+        }
+    })
+
     it('both follow an import, its undo and a second import', async () => {
         const server = new FakeServer()
         const firstPhone = await startBackedUpPhone(server)

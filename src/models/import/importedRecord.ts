@@ -5,11 +5,9 @@ import { type EditableRecord, reviseRecord } from '../record'
 // Part of the stored format, like the keys: a change would import every file a second time.
 const ID_NAMESPACE = parseUuid('5d0c8f0e-6b1a-4c57-9f43-2a7be1c9d384')
 
-const EPOCH = new Date(0)
-
-/** Older than every edit, so importing a file on a second phone overwrites none in the backup. */
+/** The version of a record that has been read but not stored. */
 export const INITIAL_VERSION: Omit<EditableRecord, 'id'> = {
-    updatedAt: EPOCH.toISOString(),
+    updatedAt: new Date(0).toISOString(),
     deleted: false,
     syncedAt: null,
 }
@@ -17,8 +15,13 @@ export const INITIAL_VERSION: Omit<EditableRecord, 'id'> = {
 export const deriveRecordId = (contentKey: string): string =>
     deriveUuid(utf8fromStringLoose(contentKey), ID_NAMESPACE)
 
-/** The result is 1 ms newer than `tombstone`, so a later edit on another phone still wins. */
-export const replaceTombstone = <T extends EditableRecord>(
-    tombstone: T,
+/**
+ * Like reviseRecord, for an import or its undo. Dividing the time puts `updatedAt`
+ * in January 1970, so in a shared backup imports and undos keep their order
+ * and none overwrites an edit from another phone.
+ */
+export const reviseImportedRecord = <T extends EditableRecord>(
     record: T,
-): T => reviseRecord(tombstone, record, EPOCH)
+    changes: Partial<T>,
+    now: Date,
+): T => reviseRecord(record, changes, new Date(now.getTime() / 1000))

@@ -1,5 +1,5 @@
 import pick from 'lodash/pick'
-import { replaceTombstone } from '../../models/import/importedRecord'
+import { reviseImportedRecord } from '../../models/import/importedRecord'
 import type { ImportSummary } from '../../models/import/importSummary'
 import type { CompLink } from '../../models/link'
 import { type EditableRecord, reviseRecord } from '../../models/record'
@@ -53,7 +53,7 @@ export const storeImport = <T extends EditableRecord>(
             const stored = storedRecords.get(record.id)
             if (!stored || stored.deleted) {
                 changedRecords.push(
-                    stored ? replaceTombstone(stored, record) : record,
+                    reviseImportedRecord(stored ?? record, record, now),
                 )
                 undoPatches.push({ id: record.id, changes: { deleted: true } })
             }
@@ -100,7 +100,7 @@ const revertRecords = async <T extends EditableRecord>(
     const records = patches.flatMap(({ id, changes }) => {
         const stored = storedRecords.get(id)
         return stored && !stored.deleted
-            ? [reviseRecord(stored, changes, now)]
+            ? [reviseImportedRecord(stored, changes, now)]
             : []
     })
     await collection.writeRecords(transaction, records)
