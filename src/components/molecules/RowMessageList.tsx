@@ -36,8 +36,8 @@ const RowMessageList: React.FC<RowMessageListProps> = ({
             <Card isPadded>
                 {messages
                     .slice(0, visibleCount)
-                    .map(({ sheetName, rowNumber, message }) => (
-                        <View key={`${sheetName}/${rowNumber}`} accessible>
+                    .map(({ sheetName, rowNumber, message }, index) => (
+                        <View key={index} accessible>
                             <AppText variant="captionStrong" color={color}>
                                 Row {rowNumber}
                                 {sheetName !== null && ` · ${sheetName}`}

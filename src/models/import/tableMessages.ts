@@ -5,10 +5,20 @@ import type { WinTable } from './winTable'
 export const getTableName = (
     tables: WinTable[],
     index: number,
-): string | null =>
-    tables.length === 1
-        ? null
-        : (tables[index].sheetName ?? `Table ${index + 1}`)
+): string | null => {
+    if (tables.length === 1) {
+        return null
+    }
+    const { sheetName } = tables[index]
+    const sheetTables = tables.filter(table => table.sheetName === sheetName)
+    const tableNumber = sheetTables.indexOf(tables[index]) + 1
+    if (sheetName === null) {
+        return `Table ${tableNumber}`
+    }
+    return sheetTables.length === 1
+        ? sheetName
+        : `${sheetName}, table ${tableNumber}`
+}
 
 const getTableWarning = ({
     fields,

@@ -1,12 +1,14 @@
-import maxBy from 'lodash/maxBy'
 import {
     assignField,
     type ColumnField,
     hasRequiredColumns,
     matchColumns,
 } from './columns'
-import { type DateOrder, detectDateOrder, isDate } from './dates'
-import { countFilledCells, type Sheet, type SheetRow } from './sheet'
+import { type DateOrder, detectDateOrder } from './dates'
+import type { SheetRow } from './sheet'
+
+const OUTCOME_HEADING = /^(wins?|won)\W*$/i
+const COUNT_OR_ANSWER = /^(\d*|-|y|n|yes|no|true|false)$/i
 
 /** The rows under one row of headings, with the user's choices for reading them. */
 export interface WinTable {
@@ -30,12 +32,25 @@ const detectDateSettings = (
     return { detectedDateOrder: order, isMonthFirst: order === 'monthFirst' }
 }
 
-const createTable = (
+/** True for a column such as "Wins" or "Won?" that has counts or answers, not prizes. */
+const isOutcomeColumn = (
+    heading: string,
+    rows: SheetRow[],
+    columnIndex: number,
+): boolean =>
+    OUTCOME_HEADING.test(heading) &&
+    rows.every(row => COUNT_OR_ANSWER.test(row.cells[columnIndex] ?? ''))
+
+export const createTable = (
     sheetName: string | null,
     headings: string[],
     rows: SheetRow[],
 ): WinTable => {
-    const fields = matchColumns(headings)
+    const fields = matchColumns(
+        headings.map((heading, index) =>
+            isOutcomeColumn(heading, rows, index) ? '' : heading,
+        ),
+    )
     return {
         sheetName,
         headings,
@@ -44,59 +59,6 @@ const createTable = (
         isIncluded: true,
         ...detectDateSettings(rows, fields),
     }
-}
-
-const isHeadingRow = ({ cells }: SheetRow): boolean =>
-    // The first test only saves time: nearly every other row has a date with two numbers.
-    !cells.some(cell => /\d\D{1,14}\d/.test(cell)) &&
-    hasRequiredColumns(matchColumns(cells)) &&
-    !cells.some(isDate)
-
-/** Returns one table for each distinct row of headings. Rows above the first are titles. */
-const splitAtHeadings = ({ name, rows }: Sheet): WinTable[] => {
-    const sections = new Map<string, { headings: string[]; rows: SheetRow[] }>()
-    let sectionRows: SheetRow[] = []
-    for (const row of rows) {
-        if (isHeadingRow(row)) {
-            const key = row.cells.join().toLowerCase()
-            const section = sections.get(key) ?? {
-                headings: row.cells,
-                rows: [],
-            }
-            sections.set(key, section)
-            sectionRows = section.rows
-        } else {
-            sectionRows.push(row)
-        }
-    }
-    return [...sections.values()].map(section =>
-        createTable(name, section.headings, section.rows),
-    )
-}
-
-/** For dated rows whose headings are unknown or missing. The user matches the columns. */
-const findUnmatchedTable = ({ name, rows }: Sheet): WinTable[] => {
-    const hasSeveralCells = (row: SheetRow): boolean =>
-        countFilledCells(row.cells) > 1
-    const firstIndex = rows.findIndex(
-        row => hasSeveralCells(row) && row.cells.some(isDate),
-    )
-    if (firstIndex === -1) {
-        return []
-    }
-    const headingRow = maxBy(
-        rows.slice(0, firstIndex).filter(hasSeveralCells),
-        row => countFilledCells(row.cells),
-    )
-    const headings = headingRow?.cells ?? rows[firstIndex].cells.map(() => '')
-    const startIndex = headingRow ? rows.indexOf(headingRow) + 1 : firstIndex
-    return [createTable(name, headings, rows.slice(startIndex))]
-}
-
-/** Empty when the sheet has neither the headings of wins nor a dated row. */
-export const findWinTables = (sheet: Sheet): WinTable[] => {
-    const tables = splitAtHeadings(sheet)
-    return tables.length > 0 ? tables : findUnmatchedTable(sheet)
 }
 
 export const assignColumn = (

@@ -24,10 +24,10 @@ const createMugWorkbook = (valueCell: unknown = 5) =>
 
 const appendRows = (workbook: Uint8Array, cellXml: string) => {
     const archive = CFB.read(Buffer.from(workbook), { type: 'buffer' })
-    const rowsXml = `<row>${cellXml.repeat(10)}</row>`.repeat(25_000)
+    const rowsXml = `<row>${cellXml}</row>`.padEnd(100).repeat(25_000)
     const xml = Buffer.from(CFB.find(archive, SHEET_PATH).content)
         .toString()
-        .replace('A1:C2', 'A1:J25002')
+        .replace('A1:C2', 'A1:C25002')
         .replace('</sheetData>', `${rowsXml}</sheetData>`)
     CFB.utils.cfb_add(archive, SHEET_PATH, Buffer.from(xml))
     return CFB.write(archive, { type: 'buffer', fileType: 'zip' })

@@ -7,7 +7,7 @@ import {
     ImportRefusedError,
 } from '../../../models/import/limits'
 import type { Sheet, SheetRow } from '../../../models/import/sheet'
-import { findWinTables } from '../../../models/import/winTable'
+import { findWinTables } from '../../../models/import/tableSearch'
 import { sanitizeText } from '../../../models/text'
 
 const DELIMITERS = ['\t', ';', '|', ',']

@@ -4,7 +4,8 @@ import {
     MAX_ROW_COUNT,
     ImportRefusedError,
 } from '../../../models/import/limits'
-import { findWinTables, type WinTable } from '../../../models/import/winTable'
+import { findWinTables } from '../../../models/import/tableSearch'
+import type { WinTable } from '../../../models/import/winTable'
 import type { PickedFile } from '../../../types/device'
 import { parseCsv } from './csv'
 import { decodeText, readFileBytes } from './fileContent'
