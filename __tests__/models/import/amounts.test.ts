@@ -15,6 +15,10 @@ describe('parseAmount', () => {
         ['75p', 75],
         ['£1.5k', 150_000],
         ['approx. £20', 2000],
+        ['£20 (approx)', 2000],
+        ['RRP: £20', 2000],
+        ['£20 RRP', 2000],
+        ['worth £20', 2000],
         ['0', 0],
     ])('reads %s as %d pence', (text, expectedPence) => {
         expect(parseAmount(text)).toBe(expectedPence)

@@ -11,19 +11,29 @@ describe('matchColumns', () => {
         ).toEqual(['dayDate', 'item', 'valuePence'])
     })
 
-    it('prefers a specific heading to an earlier vague one', () => {
-        expect(matchColumns(['Description', 'Prize'])).toEqual([
+    it.each([
+        ['Description', 'Prize', 'item'],
+        ['Date', 'Date won', 'dayDate'],
+        ['Date (entered)', 'Date (won)', 'dayDate'],
+        ['Value (sold for)', 'Value (RRP)', 'valuePence'],
+        ['Amount', 'Value 2026', 'valuePence'],
+    ])('passes over "%s" for "%s"', (firstHeading, secondHeading, field) => {
+        expect(matchColumns([firstHeading, secondHeading])).toEqual([
             'notes',
-            'item',
+            field,
         ])
     })
 
-    it.each(['Value ($)', 'Value (pence)', 'Closing date', 'Imported', ''])(
-        'sends "%s" to the notes',
-        heading => {
-            expect(matchColumns([heading])).toEqual(['notes'])
-        },
-    )
+    it.each([
+        'Value ($)',
+        'Value (£k)',
+        'Value (pence)',
+        'Closing date',
+        'Imported',
+        '',
+    ])('sends "%s" to the notes', heading => {
+        expect(matchColumns([heading])).toEqual(['notes'])
+    })
 })
 
 describe('assignField', () => {

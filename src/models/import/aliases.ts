@@ -6,8 +6,8 @@ export const parseCategory = createAliasLookup<CategoryId>(
     {
         website:
             'website, websites, web, site, online, internet, web form, www',
-        instagram: 'instagram, insta, ig',
-        facebook: 'facebook, fb',
+        instagram: 'instagram, insta, ig, instagram post, insta post, ig post',
+        facebook: 'facebook, fb, facebook post, fb post',
         x_twitter: 'x, twitter, x/twitter, twitter/x, tw, tweet, retweet',
         tiktok: 'tiktok, tik tock, tt',
         text: 'text, texts, txt, sms, text message',
@@ -18,7 +18,8 @@ export const parseCategory = createAliasLookup<CategoryId>(
         postal: 'postal, post, postcard, letter, snail mail',
         youtube: 'youtube, yt',
     },
-    splitWords('by via on in comp comps competition entry giveaway story'),
+    splitWords(`by via on in and comp comps competition entry giveaway
+        story reel comment like share follow tag`),
 )
 
 export const parseNotificationMethod = createAliasLookup<NotificationMethod>(
@@ -27,7 +28,7 @@ export const parseNotificationMethod = createAliasLookup<NotificationMethod>(
         dm: `dm, dms, pm, direct message, private message, messenger,
             instagram dm, insta dm, ig dm, twitter dm, x dm, tiktok dm,
             facebook dm, fb dm, facebook message, fb message,
-            facebook messenger, fb messenger`,
+            facebook messenger, fb messenger, instagram message, insta message`,
         phone: 'phone, phoned, telephone, tel, call, called, phone call, voicemail',
         text: 'text, texted, txt, sms, text message',
         post: 'post, postal, letter, parcel, snail mail',

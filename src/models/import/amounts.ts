@@ -5,7 +5,8 @@ import { foldCase } from './normalize'
 export const FOREIGN_CURRENCY = /[$€¥]|\b(usd|eur|euros?|dollars?)\b/i
 
 const POUND_MARKERS = /£|gbp|pounds?|quid/g
-const ESTIMATE_MARKERS = /^(~|about|approx\.?|circa|c\.?|rrp)|(approx\.?|ish)$/g
+const ESTIMATE_PREFIX = /^(~|about|approx|around|circa|c|est|rrp|worth)[.:]?/
+const ESTIMATE_SUFFIX = /[(-]?(approx|est|ish|rrp)\.?\)?$/
 const WHOLE_PENCE = /^(\d+)p$/
 const THOUSANDS = /^([\d.]+)k$/
 const DECIMAL_COMMA = /^(\d+|\d{1,3}(\.\d{3})+),(\d{1,2}|\d{4,})$/
@@ -33,7 +34,8 @@ const convertToPence = (amount: string): number | null => {
 export const parseAmount = (text: string): number | null => {
     const pence = convertToPence(
         foldCase(text)
-            .replace(ESTIMATE_MARKERS, '')
+            .replace(ESTIMATE_PREFIX, '')
+            .replace(ESTIMATE_SUFFIX, '')
             .replace(/(\d)[\s'’](?=\d{3}\b)/g, '$1')
             .replace(POUND_MARKERS, ' ')
             .trim(),

@@ -14,18 +14,27 @@ export const COLUMN_FIELD_LABELS: Record<ColumnField, string> = {
 export const REQUIRED_FIELDS: ColumnField[] = ['dayDate', 'item']
 
 const MAX_HEADING_LENGTH = 60
+const OTHER_UNIT = /\((p|£?k|£?000s?)\)|pence/i
 
 const STOP_WORDS = splitWords(
     'the of my i you was did it in s gbp pounds approx approximate est estimated name',
 )
 
-const findPrimaryField = createAliasLookup<keyof typeof WIN_HEADINGS>(
+/** Headings that take a field from a plain "Date" in another column. */
+const findExplicitField = createAliasLookup(
     {
         dayDate:
-            'date, date won, won date, win date, date of win, winning date, won on, when won, day date',
+            'date won, won date, win date, date of win, winning date, won on, when won',
+    },
+    STOP_WORDS,
+)
+
+const findPrimaryField = createAliasLookup<keyof typeof WIN_HEADINGS>(
+    {
+        dayDate: 'date, day date',
         item: 'prize, prizes, prize won, item, items, item won, what I won, what did you win, prize description, prize/item, item/prize',
         valuePence:
-            'value, prize value, value of prize, retail value, cash value, worth, rrp, £, (£), GBP',
+            'value, prize value, value of prize, retail value, cash value, worth, rrp, value (rrp), £, (£), GBP',
         promoter:
             'promoter, promotor, company, brand, promoter/brand, brand/promoter, company/brand, promoter/company, company/promoter',
         category:
@@ -45,7 +54,8 @@ const findPrimaryField = createAliasLookup<keyof typeof WIN_HEADINGS>(
 /** Vaguer headings, for a field that no other column has. */
 const findSecondaryField = createAliasLookup(
     {
-        dayDate: 'when, day, date notified, notification date, notified on',
+        dayDate:
+            'when, day, date notified, notification date, notified on, timestamp',
         item: 'win, wins, won, what, description, product, prize details',
         valuePence: 'amount, price, cost, total value',
         promoter:
@@ -58,11 +68,24 @@ const findSecondaryField = createAliasLookup(
 
 const EXPORT_FIELDS: ColumnField[] = ['imported', 'createdAt']
 
-/** Removes a hint such as "(dd/mm/yyyy)". Empty for a heading that must match no field. */
-const simplifyHeading = (heading: string): string =>
-    heading.length > MAX_HEADING_LENGTH || FOREIGN_CURRENCY.test(heading)
-        ? ''
-        : heading.replace(/(.)\((?!p\)|pence).*\)/i, '$1')
+/** Removes a year, or a hint such as "(dd/mm/yyyy)". */
+const removeHint = (heading: string): string =>
+    heading.replace(/(.)\(.*\)/, '$1').replace(/\b20\d\d\b/, '')
+
+/** In order of precedence. */
+const FIELD_LOOKUPS: ((heading: string) => ColumnField | null)[] = [
+    findExplicitField,
+    heading => findExplicitField(removeHint(heading)),
+    findPrimaryField,
+    heading => findPrimaryField(removeHint(heading)),
+    heading => findSecondaryField(removeHint(heading)),
+]
+
+const isMatchable = (heading: string): boolean =>
+    heading !== '' &&
+    heading.length <= MAX_HEADING_LENGTH &&
+    !FOREIGN_CURRENCY.test(heading) &&
+    !OTHER_UNIT.test(heading)
 
 export const isNotesHeading = (heading: string): boolean =>
     findPrimaryField(heading) === 'notes'
@@ -70,13 +93,16 @@ export const isNotesHeading = (heading: string): boolean =>
 /** Returns one field for each heading. An unmatched column goes into the notes. */
 export const matchColumns = (headings: string[]): ColumnField[] => {
     const fields = headings.map((): ColumnField => 'notes')
-    for (const findField of [findPrimaryField, findSecondaryField]) {
-        headings.forEach((heading, index) => {
-            const field = findField(simplifyHeading(heading))
+    const candidates = [...headings.entries()].filter(([, heading]) =>
+        isMatchable(heading),
+    )
+    for (const findField of FIELD_LOOKUPS) {
+        for (const [index, heading] of candidates) {
+            const field = findField(heading)
             if (field && fields[index] === 'notes' && !fields.includes(field)) {
                 fields[index] = field
             }
-        })
+        }
     }
     return fields.includes('id')
         ? fields

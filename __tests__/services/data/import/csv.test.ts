@@ -58,6 +58,10 @@ describe('a CSV file of wins', () => {
             ),
         ],
         [
+            'longer names',
+            CLEAN_CSV.replace('Instagram,DM', 'IG like & share,Insta message'),
+        ],
+        [
             'month-first dates',
             CLEAN_CSV.replace(/2026-(..)-(..)/g, '$1/$2/2026'),
         ],
