@@ -61,6 +61,16 @@ describe('the search for tables', () => {
         ])
     })
 
+    it('reports ambiguous dates when another table has the month first', async () => {
+        const warnings = await readTableWarnings(
+            'Date,Prize\n5/20/26,Mug\nPrize,Date\nHat,6/2/26',
+        )
+
+        expect(warnings[1]).toContain(
+            'Table 2: These dates may have the month first',
+        )
+    })
+
     it('does not read a daily count of wins as prizes', async () => {
         const workbook = createWorkbook({
             Wins: WINS_SHEET,

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize'
 import type { DayDate } from '../day'
 import { FORMULA_PATTERN } from '../exportFormat'
 import { truncateText } from '../text'
-import type { ColumnField } from './columns'
+import { type ColumnField, isNotesHeading } from './columns'
 import { type DateFailure, parseDate } from './dates'
 import type { WinTable } from './winTable'
 
@@ -46,13 +46,18 @@ export const createSplitCellCheck = ({
         .sort((first, second) => first - second)
     // Some programs end every row but the headings with a separator.
     const medianCellCount = cellCounts[Math.floor(rows.length / 2)]
+    // A typed row can omit its last cells, so a split does not always make it too long.
+    const isTyped = cellCounts[0] < headings.length
+    const isTextAfterValue =
+        fields[valueIndex + 1] !== 'notes' ||
+        isNotesHeading(headings[valueIndex + 1])
+    const hasSplitAmount = (cells: string[]): boolean =>
+        GROUPED_AMOUNT.test(`${cells[valueIndex]},${cells[valueIndex + 1]}`)
 
     return cells =>
-        cells.length > headings.length &&
-        (cells.length > medianCellCount ||
-            GROUPED_AMOUNT.test(
-                `${cells[valueIndex]},${cells[valueIndex + 1]}`,
-            ))
+        cells.length > headings.length
+            ? cells.length > medianCellCount || hasSplitAmount(cells)
+            : isTyped && isTextAfterValue && hasSplitAmount(cells)
 }
 
 type WinDateResult = { dayDate: DayDate } | { errorMessage: string }

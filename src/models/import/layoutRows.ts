@@ -1,3 +1,4 @@
+import { parseAmount } from './amounts'
 import { getMonthNumber, isDate, parseDate } from './dates'
 import { splitWords } from './normalize'
 import { countFilledCells } from './sheet'
@@ -7,7 +8,7 @@ const LABEL_WORDS = new Set(
     splitWords(`total totals subtotal subtotals sum average count sub grand
         running overall all my for of the this to so far date number q quarter
         year yearly annual month monthly week weekly ytd spring summer autumn
-        winter win wins won winnings prize prizes value amount entries gbp false`),
+        winter win wins won winnings prize prizes value amount entries gbp false no`),
 )
 const FULL_DATE_PREFIX = /^\d\w{0,3}[/. -]\w+[/. -]\d+/
 
@@ -32,6 +33,7 @@ export const isLayoutRow = (
     cells: string[],
     date: string,
     item: string,
+    value: string,
 ): boolean => {
     if (!isLabel(item)) {
         return isTotalLabel(date)
@@ -47,7 +49,9 @@ export const isLayoutRow = (
     if (FULL_DATE_PREFIX.test(date)) {
         return false
     }
-    const isCashPrize = item.includes('£')
+    const isCashPrize =
+        item.includes('£') ||
+        (Number(item) > 0 && parseAmount(item) === parseAmount(value))
     return (
         isSingleCell ||
         cells.some(isTotalLabel) ||

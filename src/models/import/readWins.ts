@@ -6,6 +6,7 @@ import {
     createSplitCellCheck,
 } from './cells'
 import { isLayoutRow } from './layoutRows'
+import { createOutcomeCheck } from './outcomeColumn'
 import { createDetailsReader } from './winDetails'
 import { createWinBuilder, type WinBuilder } from './winIdentity'
 import { isImportable, type WinTable } from './winTable'
@@ -40,20 +41,25 @@ const createRowReader = (
     const getCell = createCellGetter(table)
     const readDate = createDateReader(table, today)
     const readDetails = createDetailsReader(table)
+    const isMarkedAsWon = createOutcomeCheck(table.headings, table.rows)
     const hasSplitCell = createSplitCellCheck(table)
 
     return cells => {
         const id = getCell(cells, 'id')
         const date = getCell(cells, 'dayDate')
         const item = getCell(cells, 'item')
-        if (id === '' && isLayoutRow(cells, date, item)) {
+        const value = getCell(cells, 'valuePence')
+        if (id === '' && isLayoutRow(cells, date, item, value)) {
             return null
+        }
+        if (!isMarkedAsWon(cells)) {
+            return { win: null, message: 'This is not marked as won.' }
         }
         if (hasSplitCell(cells)) {
             return {
                 win: null,
                 message:
-                    'There are more cells than headings. Put quotation marks around anything with a comma in it.',
+                    'The cells don’t line up with the headings. Put quotation marks around anything with a comma in it.',
             }
         }
         const dateResult = readDate(date)

@@ -20,28 +20,36 @@ export const getTableName = (
         : `${sheetName}, table ${tableNumber}`
 }
 
-const getTableWarning = ({
-    fields,
-    detectedDateOrder,
-}: WinTable): string | null => {
+const getTableWarning = (
+    { fields, detectedDateOrder }: WinTable,
+    hasMonthFirstTable: boolean,
+): string | null => {
     const missingLabels = REQUIRED_FIELDS.filter(
         field => !fields.includes(field),
     ).map(field => COLUMN_FIELD_LABELS[field])
     if (missingLabels.length > 0) {
         return `No column is matched to ${missingLabels.join(' or ')}, so these rows can’t be imported yet.`
     }
-    return detectedDateOrder === 'monthFirst'
-        ? 'These dates only make sense with the month first, like 12/31/2026. You can switch that under Columns.'
+    if (detectedDateOrder === 'monthFirst') {
+        return 'These dates only make sense with the month first, like 12/31/2026. You can switch that under Columns.'
+    }
+    return detectedDateOrder === 'ambiguous' && hasMonthFirstTable
+        ? 'These dates may have the month first too. You can switch that under Columns.'
         : null
 }
 
 /** What the user should check in the included tables. */
-export const listTableWarnings = (tables: WinTable[]): string[] =>
-    tables.flatMap((table, index) => {
-        const warning = table.isIncluded && getTableWarning(table)
+export const listTableWarnings = (tables: WinTable[]): string[] => {
+    const hasMonthFirstTable = tables.some(
+        table => table.detectedDateOrder === 'monthFirst',
+    )
+    return tables.flatMap((table, index) => {
+        const warning =
+            table.isIncluded && getTableWarning(table, hasMonthFirstTable)
         if (!warning) {
             return []
         }
         const name = getTableName(tables, index)
         return name === null ? warning : `${name}: ${warning}`
     })
+}

@@ -5,10 +5,8 @@ import {
     matchColumns,
 } from './columns'
 import { type DateOrder, detectDateOrder } from './dates'
+import { findOutcomeColumn } from './outcomeColumn'
 import type { SheetRow } from './sheet'
-
-const OUTCOME_HEADING = /^(wins?|won)\W*$/i
-const COUNT_OR_ANSWER = /^(\d*|-|y|n|yes|no|true|false)$/i
 
 /** The rows under one row of headings, with the user's choices for reading them. */
 export interface WinTable {
@@ -32,23 +30,15 @@ const detectDateSettings = (
     return { detectedDateOrder: order, isMonthFirst: order === 'monthFirst' }
 }
 
-/** True for a column such as "Wins" or "Won?" that has counts or answers, not prizes. */
-const isOutcomeColumn = (
-    heading: string,
-    rows: SheetRow[],
-    columnIndex: number,
-): boolean =>
-    OUTCOME_HEADING.test(heading) &&
-    rows.every(row => COUNT_OR_ANSWER.test(row.cells[columnIndex] ?? ''))
-
 export const createTable = (
     sheetName: string | null,
     headings: string[],
     rows: SheetRow[],
 ): WinTable => {
+    const outcomeIndex = findOutcomeColumn(headings, rows)
     const fields = matchColumns(
         headings.map((heading, index) =>
-            isOutcomeColumn(heading, rows, index) ? '' : heading,
+            index === outcomeIndex ? '' : heading,
         ),
     )
     return {

@@ -76,6 +76,7 @@ describe('a CSV file of wins', () => {
                 'May total,1,12.50',
                 ',,,',
                 ',JUNE',
+                'July,No wins this month',
                 HEADINGS,
                 SECOND_ROW,
                 ',Grand total:,1112.50',
@@ -108,11 +109,13 @@ describe('a CSV file of wins', () => {
         [',£100,100,Text', 'There is no date.'],
         ['31 Feb 2026,50,50', '“31 Feb 2026” is not a real date.'],
         [',£100,100', 'There is no date.'],
+        [',500,500', 'There is no date.'],
+        ['3 March,250,250', '“3 March” needs a day, a month and a year.'],
         ['2/5/2026,,15', 'There is no prize.'],
         ['2/5/2026', 'There is no prize.'],
         [
             '2/5/2026,Tent,£1,100,Postal,',
-            expect.stringContaining('more cells than headings'),
+            expect.stringContaining('don’t line up with the headings'),
         ],
     ])('lists the row %s with its cause', async (row, message) => {
         expect(await readRow(`\n${row}`)).toMatchObject({
@@ -128,6 +131,27 @@ describe('a CSV file of wins', () => {
         )
 
         expect(errors).toMatchObject([{ rowNumber: 2 }, { rowNumber: 3 }])
+    })
+
+    it('does not read an unquoted £1,100 as £1 when rows omit their last cells', async () => {
+        const { errors } = await readRow('2/5/26,Tent,£1,100\n3/5/26,Mug,5')
+
+        expect(errors).toMatchObject([{ rowNumber: 2 }])
+    })
+
+    it('lists the rows of an entry log that are not marked as won', async () => {
+        const result = await readRow(
+            '2/5/26,Mug,Yes\n3/5/26,Car,No\n4/5/26,Tent,',
+            'Date,Prize,Won?',
+        )
+
+        expect(result).toMatchObject({
+            wins: [{ item: 'Mug' }],
+            errors: [
+                { rowNumber: 3, message: 'This is not marked as won.' },
+                { rowNumber: 4 },
+            ],
+        })
     })
 
     it('keeps unmatched columns and unreadable values in the notes', async () => {
