@@ -10,18 +10,36 @@ import {
 import { createFile, createSheet, createWorkbook } from '../support/import'
 import { pressAndFinishTask } from '../support/importScreens'
 import { failNextWrite, readStoredWins } from '../support/storage'
+import { winFactory } from '../test-data/records'
 
 const CSV = 'Date,Prize,Value\n2/5/26,Mug,6\n20/5/26,Hat,£12.50\n31/6/26,Pen,1'
 
+let services
+
+const chooseFile = async file => {
+    services.files.pickFile.mockResolvedValue(file)
+    await pressButton('Import wins')
+    await pressAndFinishTask('Choose a spreadsheet')
+}
+
+describe('Import wins, with a win that was recorded in the app', () => {
+    it('does not offer that win again', async () => {
+        const win = winFactory.build({
+            dayDate: '2026-05-02',
+            item: 'Mug',
+            valuePence: 600,
+        })
+        services = await launchApp({ wins: [win] })
+        await openFromMore('Import')
+
+        await chooseFile(createFile(CSV))
+
+        expect(screen.getByText('1 win is already in Luckpenny.')).toBeVisible()
+        expect(getButton('Import 1 win')).toBeEnabled()
+    })
+})
+
 describe('Import wins', () => {
-    let services
-
-    const chooseFile = async file => {
-        services.files.pickFile.mockResolvedValue(file)
-        await pressButton('Import wins')
-        await pressAndFinishTask('Choose a spreadsheet')
-    }
-
     beforeEach(async () => {
         services = await launchApp()
         await openFromMore('Import')
@@ -102,17 +120,37 @@ describe('Import wins', () => {
     })
 
     it('leaves out a sheet', async () => {
-        const sheet = createSheet([
-            ['Date', 'Prize'],
-            ['20/5/26', 'Mug'],
-        ])
-        await chooseFile(
-            createFile(createWorkbook({ Wins: sheet, Wishes: sheet })),
-        )
+        const headings = ['Date', 'Prize']
+        const workbook = createWorkbook({
+            Wins: createSheet([headings, ['20/5/26', 'Mug']]),
+            Wishes: createSheet([headings, ['20/5/26', 'Car']]),
+        })
+        await chooseFile(createFile(workbook))
 
         await toggleSwitch('Include Wishes')
 
         expect(getButton('Import 1 win')).toBeEnabled()
+    })
+
+    it('lists the sixth row that is left out after Show more', async () => {
+        await chooseFile(createFile(`Date,Prize${'\n,Mug'.repeat(6)}`))
+        expect(screen.queryByText('Row 7')).toBeNull()
+
+        await pressButton('Show more')
+
+        expect(screen.getByText('Row 7')).toBeVisible()
+    })
+
+    it('says that an export’s entries come back through Restore', async () => {
+        const { id } = winFactory.build()
+
+        await chooseFile(
+            createFile(`Date,Prize,Luckpenny ID\n2/5/26,Mug,${id}`),
+        )
+
+        expect(
+            screen.getByText(/^This is a Luckpenny export.*Restore/),
+        ).toBeVisible()
     })
 
     it('shows that it is reading a file', async () => {

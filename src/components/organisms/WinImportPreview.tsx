@@ -1,4 +1,3 @@
-import differenceBy from 'lodash/differenceBy'
 import React, { useDeferredValue, useMemo, useState } from 'react'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { formatShortDay } from '../../models/day'
@@ -7,6 +6,7 @@ import {
     getTableName,
     listTableWarnings,
 } from '../../models/import/tableMessages'
+import { findNewWins } from '../../models/import/winPlan'
 import { isOwnExport, type WinTable } from '../../models/import/winTable'
 import { formatPounds } from '../../models/money'
 import { formatCount } from '../../models/text'
@@ -43,7 +43,7 @@ const WinImportPreview: React.FC<WinImportPreviewProps> = ({
         [previewTables, today],
     )
     const newWins = useMemo(
-        () => differenceBy(wins, savedWins, win => win.id),
+        () => findNewWins(wins, savedWins),
         [wins, savedWins],
     )
     const savedCount = wins.length - newWins.length
@@ -95,7 +95,7 @@ const WinImportPreview: React.FC<WinImportPreviewProps> = ({
                 )}
             />
             <RowMessageList
-                title="Rows that can’t be read"
+                title="Rows left out"
                 color="error"
                 messages={errors}
             />

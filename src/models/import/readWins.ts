@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize'
 import type { DayDate } from '../day'
 import type { Win } from '../win'
 import {
@@ -85,21 +86,31 @@ const createRowReader = (
 /** Reads the importable tables of one file, in the file's order. */
 export const readWins = (tables: WinTable[], today: DayDate): WinReadResult => {
     const result: WinReadResult = { wins: [], errors: [], warnings: [] }
-    const buildWin = createWinBuilder()
+    // With a builder for each sheet, a win that is listed on two sheets has one id.
+    const getWinBuilder = memoize((_sheetName: string | null) =>
+        createWinBuilder(),
+    )
+    const sheetNamesById = new Map<string, string | null>()
     for (const table of tables.filter(isImportable)) {
-        const readRow = createRowReader(table, today, buildWin)
+        const { sheetName } = table
+        const readRow = createRowReader(table, today, getWinBuilder(sheetName))
         for (const { rowNumber, cells } of table.rows) {
             const { win, message } = readRow(cells) ?? {}
+            if (win && sheetNamesById.has(win.id)) {
+                result.errors.push({
+                    sheetName,
+                    rowNumber,
+                    message: `The same win is on the sheet “${sheetNamesById.get(win.id)}”.`,
+                })
+                continue
+            }
             if (win) {
                 result.wins.push(win)
+                sheetNamesById.set(win.id, sheetName)
             }
             if (message) {
                 const messages = win ? result.warnings : result.errors
-                messages.push({
-                    sheetName: table.sheetName,
-                    rowNumber,
-                    message,
-                })
+                messages.push({ sheetName, rowNumber, message })
             }
         }
     }

@@ -10,7 +10,7 @@ export type WinBuilder = (fields: WinFields, exportCells: ExportCells) => Win
 const isInstant = (text: string): boolean =>
     /^[1-9]/.test(text) && new Date(text).toJSON() === text
 
-/** One builder serves one file, and gives each of its wins a different id. */
+/** One builder serves one sheet, and gives each of its wins a different id. */
 export const createWinBuilder = (): WinBuilder => {
     const occurrenceCounts = new Map<string, number>()
     const usedIds = new Set<string>()

@@ -114,6 +114,25 @@ describe('a workbook of wins', () => {
         })
     })
 
+    it('reads a win once when it is on two sheets', async () => {
+        const sheet = createSheet([HEADINGS, [DATE_CELL, 'Mug']])
+
+        const result = await readWinContent(
+            createWorkbook({ All: sheet, Autumn: sheet }),
+        )
+
+        expect(result).toMatchObject({
+            wins: [{ item: 'Mug' }],
+            errors: [
+                {
+                    sheetName: 'Autumn',
+                    rowNumber: 2,
+                    message: 'The same win is on the sheet “All”.',
+                },
+            ],
+        })
+    })
+
     it('does not count rows that are only formatted towards the limit', async () => {
         const { wins } = await readWinContent(
             appendRows(createMugWorkbook(), '<c s="1"/>'),
