@@ -42,6 +42,9 @@ describe('findFirstUrl', () => {
             'Try https://example.com/win_(2027), today',
             'https://example.com/win_(2027)',
         ],
+        ['(https://example.com/win_(2027))', 'https://example.com/win_(2027)'],
+        ['Try *https://example.com/win*', 'https://example.com/win'],
+        ['Try https://example.com/win🎁', 'https://example.com/win'],
         ['write to hello@www.example.com', null],
     ])('in %j finds %s', (text, expectedUrl) => {
         expect(findFirstUrl(text)).toBe(expectedUrl)
@@ -66,6 +69,9 @@ describe('getUrlKey', () => {
             'https://example.com/win?id=1',
         ],
         ['https://x.com/spa/status/1?s=20&t=abc', 'https://x.com/spa/status/1'],
+        ['https://twitter.com/spa/status/1', 'https://x.com/spa/status/1'],
+        ['https://m.facebook.com/1', 'https://www.facebook.com/1'],
+        ['https://example.com/?gad_source=1&srsltid=a', 'https://example.com'],
     ])('is the same for %s and %s', (firstUrl, secondUrl) => {
         expect(getUrlKey(firstUrl)).toBe(getUrlKey(secondUrl))
     })

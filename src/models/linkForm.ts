@@ -1,5 +1,6 @@
 import type { DayDate } from './day'
 import { type LinkFields, MAX_TITLE_LENGTH } from './link'
+import { formatTitle, trimSeparators } from './linkTitle'
 import { sanitizeText, truncateText, validateLength } from './text'
 import {
     addMissingScheme,
@@ -15,7 +16,7 @@ export const suggestTitle = (text: string, url: string): string => {
     const words = sanitizeText(text)
         .split(/\s+/, MAX_TITLE_LENGTH)
         .filter(word => findFirstUrl(word) === null)
-    return truncateText(words.join(' ') || getHost(url), MAX_TITLE_LENGTH)
+    return formatTitle(trimSeparators(words.join(' ')), getHost(url))
 }
 
 /** `sharedText` and `sharedTitle` come from another app, and can be anything. */

@@ -10,10 +10,12 @@ const HTTP_PREFIX = /^https?:\/\//i
 const SCHEME_PREFIX = /^[a-z][a-z\d+.-]*:(?!\d)/i
 // React Native's URL class is incomplete, so the parts are matched here.
 const URL_PARTS = /^(?:https?:\/\/)?(?:www\.)?([^/?#]*)([^?#]*)\??([^#]*)(.*)/i
-const URL_IN_TEXT = /(^|[^\w@./])((?:https?:\/\/|www\.)[^\s<>"“”]+)/gi
-const TRAILING_PUNCTUATION = ".,;:!?'’]…"
+// The two ranges are emoji, which people type straight after an address.
+const URL_IN_TEXT =
+    /(^|[^\w@./])((?:https?:\/\/|www\.)[^\s<>"“”\u2600-\u27BF\uD800-\uDFFF]+)/gi
+const TRAILING_PUNCTUATION = ".,;:!?'’]…*)"
 const TRACKING_PARAMETER =
-    /^(utm_\w+|fbclid|gclid|dclid|msclkid|ttclid|twclid|igsh|igshid|mibextid|mc_cid|mc_eid|ref_src|_ga|_gl)(=|$)/i
+    /^(utm_\w+|fbclid|gclid|gad_\w+|[gw]braid|srsltid|dclid|msclkid|ttclid|twclid|igsh|igshid|mibextid|mc_cid|mc_eid|ref_src|_ga|_gl)(=|$)/i
 
 const HOST_CATEGORIES: [RegExp, CategoryId][] = [
     [/(^|\.)(instagram\.com|instagr\.am)$/, 'instagram'],
@@ -66,13 +68,11 @@ export interface UrlMatch {
 }
 
 /** Removes the punctuation of the surrounding sentence, but keeps a URL's own brackets. */
-const trimPunctuation = (candidate: string): string =>
-    trimEnd(
-        candidate,
-        candidate.includes('(')
-            ? TRAILING_PUNCTUATION
-            : `${TRAILING_PUNCTUATION})`,
-    )
+const trimPunctuation = (candidate: string): string => {
+    const url = trimEnd(candidate, TRAILING_PUNCTUATION)
+    const hasOpenBracket = url.lastIndexOf('(') > url.lastIndexOf(')')
+    return hasOpenBracket && candidate[url.length] === ')' ? `${url})` : url
+}
 
 /** Finds the URLs in prose that start with http://, https:// or www. */
 export const findUrls = (text: string): UrlMatch[] =>
@@ -108,7 +108,7 @@ export const suggestCategory = (url: string): CategoryId => {
     return match ? match[1] : 'website'
 }
 
-/** Equal for URLs that differ only by scheme, "www.", a final slash or tracking parameters. */
+/** Equal for URLs that differ only by scheme, an alias of the host, a final slash or tracking parameters. */
 export const getUrlKey = (url: string): string => {
     const { host, path, query, fragment } = splitUrl(url)
     const shareParameter = SHARE_PARAMETERS[suggestCategory(url)]
@@ -120,5 +120,8 @@ export const getUrlKey = (url: string): string => {
                 !TRACKING_PARAMETER.test(parameter) &&
                 !shareParameter?.test(parameter),
         )
-    return `${host}${path.replace(/\/$/, '')}?${parameters.join('&')}${fragment}`
+    const canonicalHost = host
+        .replace(/^(m|mobile)\./, '')
+        .replace(/^twitter\.com$/, 'x.com')
+    return `${canonicalHost}${path.replace(/\/$/, '')}?${parameters.join('&')}${fragment}`
 }

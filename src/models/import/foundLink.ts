@@ -1,8 +1,6 @@
-import { MAX_TITLE_LENGTH } from '../link'
-import { sanitizeText, truncateText } from '../text'
+import { formatTitle } from '../linkTitle'
 import { getUrlKey } from '../url'
 import { deriveRecordId } from './importedRecord'
-import { normalizeLine } from './normalize'
 
 /** An http(s) URL from a bookmarks file or from text. */
 export interface FoundLink {
@@ -20,6 +18,7 @@ export interface LinkSource {
     unsupportedCount: number
 }
 
+/** Includes the path, because a list often has many links to one host. */
 const getDefaultTitle = (url: string): string =>
     url.replace(/^https?:\/\/(www\.)?|\/?([?#].*)?$/gi, '')
 
@@ -33,10 +32,7 @@ export const createFoundLink = (
         id: deriveRecordId(urlKey),
         urlKey,
         url,
-        title: truncateText(
-            normalizeLine(sanitizeText(title)) || getDefaultTitle(url),
-            MAX_TITLE_LENGTH,
-        ),
+        title: formatTitle(title.normalize(), getDefaultTitle(url)),
         folderPath,
     }
 }

@@ -1,7 +1,8 @@
 import { readLinkFile } from '../../../../src/services/data/import/linkFile'
 import { BOOKMARKS_HTML, createFile } from '../../../support/import'
 
-const readContent = (content: string) => readLinkFile(createFile(content))
+const readContent = (content: string, fileName = 'links.txt') =>
+    readLinkFile(createFile(content, fileName))
 
 describe('readLinkFile', () => {
     it('reads the http(s) bookmarks with their folders', async () => {
@@ -44,6 +45,44 @@ describe('readLinkFile', () => {
     })
 
     it.each([
+        ['Hamper example.com/win', 'https://example.com/win'],
+        ['Hamper - example.co.uk', 'https://example.co.uk'],
+        ['example.com/win - Hamper', 'https://example.com/win'],
+    ])('finds the address without a prefix in %j', async (text, url) => {
+        const { links } = await readContent(text)
+
+        expect(links).toMatchObject([{ title: 'Hamper', url }])
+    })
+
+    it('does not take a name in a title for an address', async () => {
+        const { links } = await readContent(
+            '£50 from Example.com\nwww.example.org',
+        )
+
+        expect(links).toMatchObject([{ title: '£50 from Example.com' }])
+    })
+
+    it('reads a list with each title below its address', async () => {
+        const { links } = await readContent(
+            'www.example.com/a\nHamper\nwww.example.com/b\nSpa day',
+        )
+
+        expect(links.map(link => link.title)).toEqual(['Hamper', 'Spa day'])
+    })
+
+    it('ends an address at the end of its cell in a CSV file', async () => {
+        const { links } = await readContent(
+            'https://example.com/win,Hamper',
+            'links.csv',
+        )
+
+        expect(links).toMatchObject([
+            { url: 'https://example.com/win', title: 'Hamper' },
+        ])
+    })
+
+    it.each([
+        ['more than 20,000 rows', 'Hamper\n'.repeat(40_001)],
         ['not a bookmarks file', '%PDF-1.7 http://example.com/schema'],
         ['no web addresses', 'Remember the dailies'],
         ['more than 20,000 links', 'www.example.com\n'.repeat(20_001)],
