@@ -4,6 +4,11 @@ const OUTCOME_HEADING = /^(wins?|won|result|outcome)\W*(y\/n\W*)?$/i
 const WON_ANSWER = /^([1-9]\d*|y|yes|true|won|win)$/i
 const NOT_WON_ANSWER = /^(|0|-|n|no|false|lost|pending)$/i
 
+const hasMostlyAnswers = (cells: string[]): boolean =>
+    cells.filter(cell => WON_ANSWER.test(cell) || NOT_WON_ANSWER.test(cell))
+        .length >
+    cells.length / 2
+
 /**
  * Returns the index of a column such as "Wins" or "Won?" that has counts or
  * answers instead of prizes, or -1. A log of entries has one.
@@ -15,12 +20,7 @@ export const findOutcomeColumn = (
     headings.findIndex(
         (heading, index) =>
             OUTCOME_HEADING.test(heading) &&
-            rows.some(row => row.cells[index]) &&
-            rows
-                .map(row => row.cells[index] ?? '')
-                .every(
-                    cell => WON_ANSWER.test(cell) || NOT_WON_ANSWER.test(cell),
-                ),
+            hasMostlyAnswers(rows.map(row => row.cells[index]).filter(Boolean)),
     )
 
 /** The check is true for every row of a table that has no outcome column. */
@@ -29,5 +29,5 @@ export const createOutcomeCheck = (
     rows: SheetRow[],
 ): ((cells: string[]) => boolean) => {
     const index = findOutcomeColumn(headings, rows)
-    return cells => index === -1 || WON_ANSWER.test(cells[index] ?? '')
+    return cells => index === -1 || !NOT_WON_ANSWER.test(cells[index] ?? '')
 }

@@ -141,12 +141,12 @@ describe('a CSV file of wins', () => {
 
     it('lists the rows of an entry log that are not marked as won', async () => {
         const result = await readRow(
-            '2/5/26,Mug,Yes\n3/5/26,Car,No\n4/5/26,Tent,',
+            '2/5/26,Mug,Yes\n3/5/26,Car,No\n4/5/26,Tent,\n5/5/26,Hat,Runner-up',
             'Date,Prize,Won?',
         )
 
         expect(result).toMatchObject({
-            wins: [{ item: 'Mug' }],
+            wins: [{ item: 'Mug' }, { item: 'Hat' }],
             errors: [
                 { rowNumber: 3, message: 'This is not marked as won.' },
                 { rowNumber: 4 },
