@@ -42,6 +42,16 @@ describe('on Plan & account', () => {
         expect(screen.getByRole('switch', { name: 'Backup' })).not.toBeChecked()
     })
 
+    it('leads from a restore with expired tokens through Sign in', async () => {
+        await toggleSwitch('Backup')
+        server.expireAllTokens()
+        await pressAndWait('Restore from cloud', 'Sign in again')
+
+        await submitCredentials('Sign in')
+
+        expect(screen.getByText(/^Your backup has 2 entries/)).toBeVisible()
+    })
+
     it('deletes the cloud data and keeps the phone’s', async () => {
         await pressAndWait('Delete my cloud data', 'Delete')
 

@@ -9,7 +9,10 @@ import { useCloudSummary } from '../hooks/useCloudSummary'
 import { describeFailure } from '../text/failures'
 import type { RootScreenProps } from '../types/navigation'
 
-const RestoreScreen: React.FC<RootScreenProps<'Restore'>> = ({ route }) => {
+const RestoreScreen: React.FC<RootScreenProps<'Restore'>> = ({
+    navigation,
+    route,
+}) => {
     const { outcome, loadSummary } = useCloudSummary()
     const [hasStarted, setHasStarted] = useState(false)
 
@@ -22,7 +25,16 @@ const RestoreScreen: React.FC<RootScreenProps<'Restore'>> = ({ route }) => {
                 icon="cloud-alert-outline"
                 title="We couldn’t check your backup"
                 message={describeFailure(outcome)}>
-                <AppButton label="Try again" onPress={loadSummary} />
+                {outcome.code === 'sign_in_required' ? (
+                    <AppButton
+                        label="Sign in again"
+                        onPress={() =>
+                            navigation.replace('SignIn', route.params)
+                        }
+                    />
+                ) : (
+                    <AppButton label="Try again" onPress={loadSummary} />
+                )}
             </EmptyState>
         )
     }

@@ -22,7 +22,6 @@ const AccountCards: React.FC = () => {
         <ListRow
             icon="logout"
             title="Sign out"
-
             trailing={null}
             disabled={isPending}
             onPress={confirmSignOut}
