@@ -12,11 +12,13 @@ import {
     pressButton,
     toggleSwitch,
 } from '../support/app'
+import { createTestNetwork, loseRequest } from '../support/network'
 import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/phone'
 import { createTestServices } from '../support/services'
 import { entryEventFactory, winFactory } from '../test-data/records'
 
 let server
+let network
 let services
 
 beforeEach(async () => {
@@ -24,8 +26,9 @@ beforeEach(async () => {
         events: entryEventFactory.buildList(3),
         wins: [winFactory.build()],
     }))
+    network = createTestNetwork(server)
     services = await launchApp({
-        services: createTestServices(server),
+        services: createTestServices(network),
         events: entryEventFactory.buildList(2),
     })
     await openFromMore('Plan & account')
@@ -85,6 +88,14 @@ describe('creating an account', () => {
         expect(getCloudStatus(server, OTHER_CREDENTIALS.email).entryCount).toBe(
             2,
         )
+    })
+
+    it('says what the first backup has still to send', async () => {
+        network.interceptAll('/sync/push', loseRequest)
+
+        await submitCredentials('Create account', OTHER_CREDENTIALS)
+
+        expect(screen.getByText(/^2 changes still to send/)).toBeVisible()
     })
 
     it('shows the server’s objection beside the password', async () => {

@@ -89,6 +89,17 @@ describe('on Plan & account', () => {
     })
 })
 
+describe('the count of unsent changes', () => {
+    it('is hidden once the cloud data is deleted', async () => {
+        server.getBackup(CREDENTIALS.email).deleteRecords()
+        await pressAndWait('Add Website entry')
+
+        await openFromMore('Plan & account')
+
+        expect(screen.queryByText(/not sent yet/)).not.toBeOnTheScreen()
+    })
+})
+
 describe('signing out with an unsent change', () => {
     it('warns first', async () => {
         act(() => services.connectivity.setConnected(false))

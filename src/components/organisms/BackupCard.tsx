@@ -11,6 +11,7 @@ import {
     selectUnsentCount,
 } from '../../store/backup/queueSelectors'
 import {
+    selectHasValidSyncMarks,
     selectIsBackupOn,
     selectLastBackupAt,
 } from '../../store/backup/selectors'
@@ -33,6 +34,7 @@ const BackupCard: React.FC = () => {
     const status = useAppSelector(selectBackupStatus)
     const isOn = useAppSelector(selectIsBackupOn)
     const lastBackupAt = useAppSelector(selectLastBackupAt)
+    const hasValidSyncMarks = useAppSelector(selectHasValidSyncMarks)
     const unsentCount = useAppSelector(selectUnsentCount)
     const failedCount = useAppSelector(selectFailedCount)
     const today = useAppSelector(selectToday)
@@ -60,13 +62,13 @@ const BackupCard: React.FC = () => {
                         icon="clock-outline"
                         text={`Last backup: ${lastBackupAt ? formatInstant(lastBackupAt, today) : 'none yet'}`}
                     />
-                    {unsentCount > 0 && (
+                    {hasValidSyncMarks && unsentCount > 0 && (
                         <InlineNote
                             icon="tray-full"
                             text={`${formatCount(unsentCount, 'change')} not sent yet`}
                         />
                     )}
-                    {failedCount > 0 && (
+                    {hasValidSyncMarks && failedCount > 0 && (
                         <InlineNote
                             isWarning
                             text={`${formatCount(failedCount, 'change')} refused, and safe on this phone`}

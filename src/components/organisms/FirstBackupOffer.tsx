@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import React, { useEffect, useEffectEvent } from 'react'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { useCloudMerge } from '../../hooks/useCloudMerge'
+import { formatCount } from '../../models/text'
+import { selectUnsentCount } from '../../store/backup/queueSelectors'
 import { selectIsBackupOn } from '../../store/backup/selectors'
 import { selectHasPremiumFeatures } from '../../store/plan/selectors'
 import AppButton from '../atoms/AppButton'
@@ -19,6 +21,7 @@ const FirstBackupOffer: React.FC<FirstBackupOfferProps> = ({
     const navigation = useNavigation()
     const { isPending, startBackup } = useCloudMerge()
     const isBackupOn = useAppSelector(selectIsBackupOn)
+    const unsentCount = useAppSelector(selectUnsentCount)
     const hasPremiumFeatures = useAppSelector(selectHasPremiumFeatures)
 
     const startRequestedBackup = useEffectEvent(() => {
@@ -47,7 +50,11 @@ const FirstBackupOffer: React.FC<FirstBackupOfferProps> = ({
             <EmptyState
                 icon="cloud-check-outline"
                 title="Backup is on"
-                message="Every tap is backed up within seconds. There is nothing more to do.">
+                message={
+                    unsentCount > 0
+                        ? `${formatCount(unsentCount, 'change')} still to send. Keep Luckpenny open, and carry on comping if you like.`
+                        : 'Every tap is backed up within seconds. There is nothing more to do.'
+                }>
                 {doneButton}
             </EmptyState>
         )

@@ -19,6 +19,10 @@ export const selectBackup = (state: RootState): Backup =>
 export const selectIsBackupOn = (state: RootState): boolean =>
     selectBackup(state).isOn
 
+/** False for another account and after a deletion, when a record marked as synced is not in the cloud. */
+export const selectHasValidSyncMarks = (state: RootState): boolean =>
+    selectBackup(state).cursor !== null
+
 export const selectLastBackupAt = (state: RootState): Instant | null =>
     selectBackup(state).lastBackupAt
 
