@@ -10,6 +10,7 @@ import {
     getButton,
     openFromMore,
     pressButton,
+    resumeAppAt,
     toggleSwitch,
 } from '../support/app'
 import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/phone'
@@ -155,6 +156,14 @@ describe('the notice on Today', () => {
         await pressAndWait('Try again')
 
         expect(getCloudStatus(server).entryCount).toBe(3)
+    })
+
+    it('leads to Plan & account when premium has lapsed', async () => {
+        await resumeAppAt(services, '2028-02-01T12:00')
+
+        await pressButton('Backup has stopped')
+
+        expect(screen.getByText(/^Stopped on Basic/)).toBeVisible()
     })
 
     it('can be dismissed', async () => {

@@ -7,8 +7,7 @@ export const BACKUP_STATUS_TEXTS: Record<BackupStatus, string> = {
     locked: 'Part of Premium. New comps are kept on this phone only.',
     off: 'Off. New comps are kept on this phone only.',
     offline: 'Waiting for a connection.',
-    planEnded:
-        'Stopped on the free plan. Your changes are sent once you upgrade.',
+    planEnded: 'Stopped on Basic. Your changes are sent once you upgrade.',
     restoring: 'Restoring from the cloud…',
     retrying: 'Can’t reach Luckpenny. We’ll keep trying.',
     sending: 'Backing up…',
