@@ -16,7 +16,12 @@ const DayTotal: React.FC = () => {
                 variant="display"
                 color="onDayCard"
             />
-            <AppText color="onDayCard">
+            {/* A second line would move the tiles as the total grows. */}
+            <AppText
+                color="onDayCard"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.unit}>
                 {total === 1 ? 'entry' : 'entries'}
             </AppText>
         </View>
@@ -26,10 +31,10 @@ const DayTotal: React.FC = () => {
 const styles = StyleSheet.create({
     total: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'baseline',
         columnGap: SPACING.sm,
     },
+    unit: { flexShrink: 1 },
 })
 
 export default DayTotal
