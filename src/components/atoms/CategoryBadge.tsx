@@ -2,7 +2,7 @@ import React from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from '../../hooks/useTheme'
 import type { CategoryId } from '../../models/category'
-import { RADIUS } from '../../theme/metrics'
+import { CATEGORY_BADGE_SIZE, RADIUS } from '../../theme/metrics'
 import CategoryGlyph from './CategoryGlyph'
 
 const BACKGROUND_ALPHA = '22'
@@ -28,8 +28,8 @@ const CategoryBadge: React.FC<CategoryBadgeProps> = ({ category }) => {
 
 const styles = StyleSheet.create({
     badge: {
-        width: 36,
-        height: 36,
+        width: CATEGORY_BADGE_SIZE,
+        height: CATEGORY_BADGE_SIZE,
         borderRadius: RADIUS.control,
         alignItems: 'center',
         justifyContent: 'center',

@@ -14,8 +14,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }]
 interface DeletableRowProps {
     onEdit: () => void
     onDelete: () => void
-    /** Shown at the end of the row, outside the area that edits. */
-    buttons?: React.ReactNode
+    /** Shown below `children`, outside the area that edits. */
+    footer?: React.ReactNode
     children: React.ReactNode
 }
 
@@ -23,7 +23,7 @@ interface DeletableRowProps {
 const DeletableRow: React.FC<DeletableRowProps> = ({
     onEdit,
     onDelete,
-    buttons,
+    footer,
     children,
 }) => {
     const { colors } = useTheme()
@@ -56,10 +56,7 @@ const DeletableRow: React.FC<DeletableRowProps> = ({
             overshootRight={false}
             onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
             onSwipeableClose={() => (isSwipedRef.current = false)}
-            childrenContainerStyle={[
-                styles.row,
-                { backgroundColor: colors.surface },
-            ]}
+            childrenContainerStyle={{ backgroundColor: colors.surface }}
             renderRightActions={(_progress, _translation, swipeable) =>
                 renderDeleteButton(swipeable)
             }>
@@ -67,18 +64,15 @@ const DeletableRow: React.FC<DeletableRowProps> = ({
                 accessibilityHint="Opens the form to edit it"
                 accessibilityActions={ACCESSIBILITY_ACTIONS}
                 onAccessibilityAction={onDelete}
-                onPress={editUnlessSwiped}
-                style={styles.content}>
+                onPress={editUnlessSwiped}>
                 {children}
             </Touchable>
-            {buttons}
+            {footer}
         </Swipeable>
     )
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row' },
-    content: { flex: 1 },
     deleteButton: { alignSelf: 'center', marginRight: SPACING.sm },
 })
 

@@ -5,8 +5,8 @@ import { useSaveChange } from '../../hooks/useSaveChange'
 import { formatDayOfMonth } from '../../models/day'
 import type { Win } from '../../models/win'
 import { updateWins } from '../../store/wins/thunks'
-import IconButton from '../atoms/IconButton'
 import DeletableRow from '../molecules/DeletableRow'
+import MarkReceivedButton from '../molecules/MarkReceivedButton'
 import WinSummary from '../molecules/WinSummary'
 
 interface WinRowProps {
@@ -29,12 +29,10 @@ const WinRow: React.FC<WinRowProps> = ({ win, onMarkReceived }) => {
         <DeletableRow
             onEdit={() => navigation.navigate('WinForm', { winId: win.id })}
             onDelete={deleteWin}
-            buttons={
+            footer={
                 win.deliveryStatus === 'pending' && (
-                    <IconButton
-                        icon="package-variant-closed-check"
-                        label={`Mark received: ${win.item}`}
-                        color="primary"
+                    <MarkReceivedButton
+                        item={win.item}
                         onPress={() => onMarkReceived(win)}
                     />
                 )
