@@ -1,10 +1,11 @@
 """Writes everything that the server holds on an account as a ZIP of JSON files."""
 
 import json
+import time
 from collections.abc import Callable, Iterator
 from io import TextIOWrapper
 from typing import IO, Any
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from accounts.models import User
 from exports.serializers import AccountDetailsSerializer
@@ -42,12 +43,19 @@ def write_archive(user: User, output: IO[bytes], report_progress: Callable[[int]
             written_count += 1
             yield record
 
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        account_details = AccountDetailsSerializer(get_sync_state(user)).data
-        archive.writestr("account.json", json.dumps(account_details, indent=2))
+    with ZipFile(output, "w") as archive:
+        with create_text_member(archive, "account.json") as member:
+            json.dump(AccountDetailsSerializer(get_sync_state(user)).data, member, indent=2)
         for file_name, serializer_class in SERIALIZERS_BY_FILE_NAME.items():
-            with TextIOWrapper(archive.open(file_name, "w"), encoding="utf-8") as member:
+            with create_text_member(archive, file_name) as member:
                 write_json_array(read_records(serializer_class()), member)
+
+
+def create_text_member(archive: ZipFile, file_name: str) -> IO[str]:
+    # Given only a name, ZipFile.open dates the member 1980-01-01.
+    member_info = ZipInfo(file_name, time.gmtime()[:6])
+    member_info.compress_type = ZIP_DEFLATED
+    return TextIOWrapper(archive.open(member_info, "w"), encoding="utf-8")
 
 
 def write_json_array(items: Iterator[dict[str, Any]], output: IO[str]) -> None:

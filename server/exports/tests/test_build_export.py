@@ -1,11 +1,31 @@
 import io
+from datetime import UTC, datetime, timedelta
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from django.utils import timezone
 
 from exports.archive import write_archive
 from exports.models import AccountExport
 from exports.tasks import build_export
 from tests.factories import EventFactory, WinFactory
+
+
+@pytest.fixture
+def archive_members(user):
+    output = io.BytesIO()
+    write_archive(user, output, lambda percent: None)
+    return ZipFile(output).infolist()
+
+
+def test_archive_members_have_the_time_of_the_export(archive_members):
+    earliest_time = min(datetime(*member.date_time, tzinfo=UTC) for member in archive_members)
+
+    assert abs(timezone.now() - earliest_time) < timedelta(minutes=1)
+
+
+def test_archive_members_are_compressed(archive_members):
+    assert {member.compress_type for member in archive_members} == {ZIP_DEFLATED}
 
 
 def test_progress_covers_every_record_type(phone, user, monkeypatch):
