@@ -18,4 +18,4 @@ def count_attempt(action: Action, email: str, client_address: str) -> None:
 
 
 def get_email_limit(action: Action, email: str) -> RateLimit:
-    return RateLimit(f"{action}_by_email", email.lower(), cache_alias="database")
+    return RateLimit(f"{action}_by_email", email, cache_alias="database")

@@ -4,22 +4,22 @@ from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from rest_framework import serializers
 
+from accounts.email_address import MAX_EMAIL_LENGTH, parse_email
 from accounts.models import User
 from accounts.tokens import Session
 
 
-class LowercaseEmailField(serializers.EmailField):
+class AccountEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        # Before the validators run, because the lower-case form can be longer.
-        return super().to_internal_value(data).lower()
+        return parse_email(super().to_internal_value(data))
 
 
 class PasswordResetRequestSerializer(serializers.Serializer[Any]):
-    email = LowercaseEmailField(max_length=254)
+    email = AccountEmailField(max_length=MAX_EMAIL_LENGTH)
 
 
 class CredentialsSerializer(serializers.Serializer[Any]):
-    email = LowercaseEmailField(max_length=254)
+    email = AccountEmailField(max_length=MAX_EMAIL_LENGTH)
     password = serializers.CharField(trim_whitespace=False)
 
 

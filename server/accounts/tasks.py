@@ -16,7 +16,7 @@ mail_task = shared_task(
 
 @mail_task
 def send_password_reset_mail(email: str) -> None:
-    user = User.objects.filter(email=email.lower(), is_active=True).first()
+    user = User.objects.filter(email=email, is_active=True).first()
     if user is None:
         return
     encoded_user_id = urlsafe_base64_encode(force_bytes(user.id))

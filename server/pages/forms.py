@@ -1,13 +1,19 @@
 from django import forms
 from django.contrib.auth.forms import SetPasswordForm
 
+from accounts.email_address import MAX_EMAIL_LENGTH, parse_email
 from accounts.models import User
 
 
+class AccountEmailField(forms.EmailField):
+    def to_python(self, value: str | None) -> str:
+        return parse_email(value) if value else ""
+
+
 class EmailForm(forms.Form):
-    email = forms.EmailField(
+    email = AccountEmailField(
         label="Email address",
-        max_length=254,
+        max_length=MAX_EMAIL_LENGTH,
         widget=forms.EmailInput({"autocomplete": "email", "autocapitalize": "none"}),
         error_messages={"required": "Enter your email address."},
     )

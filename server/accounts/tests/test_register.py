@@ -46,8 +46,30 @@ def test_register_refuses_a_taken_email_in_any_case(api_client, user):
 
 
 @pytest.mark.parametrize(
+    ("text", "expected_email"),
+    [
+        (f"{EMAIL}\u200b", EMAIL),
+        (f"\u202a{EMAIL}\u202c", EMAIL),
+        (f"{EMAIL} \u200e", EMAIL),
+        ("Pat@Bücher.example", "pat@xn--bcher-kva.example"),
+    ],
+)
+def test_register_stores_the_canonical_email(api_client, text, expected_email):
+    register_account(api_client, text)
+
+    assert User.objects.get().email == expected_email
+
+
+@pytest.mark.parametrize(
     ("email", "expected_code"),
-    [("pat", "invalid"), ("", "blank"), ("p" * 250 + "@example.com", "max_length")],
+    [
+        ("pat", "invalid"),
+        ("pat@localhost", "invalid"),
+        ("pat@ex\ufffdmple.com", "invalid"),
+        ("pat@example.\u00a0com", "invalid"),
+        ("", "blank"),
+        ("p" * 250 + "@example.com", "max_length"),
+    ],
 )
 def test_register_names_the_fault_in_an_email(api_client, email, expected_code):
     assert expected_code in get_field_error_codes(register_account(api_client, email), "email")

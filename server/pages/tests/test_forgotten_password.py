@@ -10,8 +10,9 @@ def submit_form(client, email=EMAIL):
     return client.post("/forgotten-password", {"email": email}, follow=True)
 
 
-def test_form_mails_a_reset_link(client, mailoutbox):
-    assertContains(submit_form(client, EMAIL.upper()), "Check your email")
+@pytest.mark.parametrize("email", [EMAIL.upper(), f" {EMAIL}\u200b"])
+def test_form_mails_a_reset_link(client, mailoutbox, email):
+    assertContains(submit_form(client, email), "Check your email")
     assert [mail.to for mail in mailoutbox] == [[EMAIL]]
 
 
