@@ -1,4 +1,5 @@
 import logging
+from contextlib import suppress
 
 from django.contrib.auth import authenticate
 from django.db import IntegrityError, transaction
@@ -17,10 +18,12 @@ logger = logging.getLogger(__name__)
 
 def register_user(email: str, password: str, client_address: str) -> User:
     count_attempt(Action.REGISTRATION, email, client_address)
-    try:
-        return create_account(email, password)
-    except IntegrityError:
-        raise ApiError(ErrorCode.EMAIL_TAKEN, "An account with this email exists.") from None
+    # Checked first, because PostgreSQL logs a refused INSERT with its email and password hash.
+    if not User.objects.filter(email=email).exists():
+        # A concurrent registration can still violate the unique constraint.
+        with suppress(IntegrityError):
+            return create_account(email, password)
+    raise ApiError(ErrorCode.EMAIL_TAKEN, "An account with this email exists.")
 
 
 @transaction.atomic

@@ -1,4 +1,6 @@
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from accounts.models import User
 from config.settings import base
@@ -43,6 +45,19 @@ def test_register_keeps_spaces_around_the_password(api_client):
 
 def test_register_refuses_a_taken_email_in_any_case(api_client, user):
     assert get_error(register_account(api_client, EMAIL.upper())) == (409, "email_taken")
+
+
+def test_register_sends_no_password_hash_to_the_database_for_a_taken_email(api_client, user):
+    with CaptureQueriesContext(connection) as queries:
+        register_account(api_client)
+
+    assert [query for query in queries if 'INSERT INTO "accounts_user"' in query["sql"]] == []
+
+
+def test_register_refuses_an_email_taken_after_its_check(api_client, user, monkeypatch):
+    monkeypatch.setattr("django.db.models.QuerySet.exists", lambda queryset: False)
+
+    assert get_error(register_account(api_client)) == (409, "email_taken")
 
 
 @pytest.mark.parametrize(

@@ -94,4 +94,6 @@ LOGGING = {
     },
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["stderr"], "level": "INFO"},
+    # gunicorn's own handler would log the unredacted path of a request that fails or times out.
+    "loggers": {"gunicorn.error": {"handlers": [], "propagate": True}},
 }

@@ -79,6 +79,9 @@ class Deployment:
         for process in (self.redis, *self.python_processes):
             process.wait_until_ready()
 
+    def read_logs(self):
+        return "".join(process.read_log() for process in self.python_processes)
+
     def create_http_client(self):
         return HttpClient(self.http_port)
 

@@ -103,12 +103,19 @@ def test_logs_hold_no_token_password_or_record_text(deployment, phone, email):
     reset_path = find_reset_path(request_reset_mail(deployment, phone, email))
     assert phone.http.post(reset_path).status_code == 403
 
-    logs = "".join(process.read_log() for process in deployment.python_processes)
+    logs = deployment.read_logs()
 
     assert "/reset-password/[redacted]" in logs
     access_token = phone.http.headers["Authorization"].split()[1]
     for secret in (access_token, reset_path.split("/")[-1], PASSWORD, "Air fryer"):
         assert secret not in logs
+
+
+def test_gunicorn_logs_a_failed_request_without_its_reset_token(deployment, phone):
+    # Django raises on this header before its own error handling, so gunicorn logs the request.
+    phone.http.get("/reset-password/MQ/d1-9f", headers={"Content-Type": "a/b; c*=unknown''%41"})
+
+    assert "Error handling request GET /reset-password/[redacted]" in deployment.read_logs()
 
 
 def test_sign_in_succeeds_without_redis(phone, email, redis_outage):
