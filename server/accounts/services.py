@@ -5,6 +5,7 @@ from django.contrib.auth import authenticate
 from django.db import IntegrityError, transaction
 
 from accounts.attempts import Action, count_attempt, get_email_limit
+from accounts.mail import send_templated_mail
 from accounts.models import User
 from accounts.tasks import send_notice_mail, send_password_reset_mail
 from core.errors import ApiError, ErrorCode
@@ -51,7 +52,7 @@ def complete_password_reset(user: User) -> None:
     """Runs after the new password is saved, which itself revokes every token."""
     # Someone who forgot a password has often used up the sign-in attempts on it.
     get_email_limit(Action.SIGN_IN, user.email).reset_count()
-    queue_notice_mail("password_changed", user.email)
+    send_notice_on_commit("password_changed", user.email)
 
 
 def delete_account(user: User) -> None:
@@ -62,9 +63,17 @@ def delete_account(user: User) -> None:
         delete_export(user)
         user.delete()
     logger.info("Deleted account: user_id=%s", user_id)
-    queue_notice_mail("account_deleted", user.email)
+    send_notice_on_commit("account_deleted", user.email)
 
 
-def queue_notice_mail(template_name: str, email: str) -> None:
-    """Logs a broker failure instead of raising it, because the change is already committed."""
-    transaction.on_commit(lambda: send_notice_mail.delay(template_name, email), robust=True)
+def send_notice_on_commit(template_name: str, email: str) -> None:
+    """Logs a failure instead of raising it, because the change is already committed."""
+
+    def send_notice() -> None:
+        try:
+            queue_task(send_notice_mail, template_name, email)
+        except ApiError:
+            # The user cannot request a notice again, so it gets one attempt without the broker.
+            send_templated_mail(template_name, email)
+
+    transaction.on_commit(send_notice, robust=True)

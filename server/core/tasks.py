@@ -13,10 +13,10 @@ if TYPE_CHECKING:
 logger = logging.getLogger(__name__)
 
 
-def queue_task(task: "Task[[str], None]", argument: str) -> None:
+def queue_task(task: "Task[..., None]", *arguments: str) -> None:
     """Raises ApiError(SERVICE_UNAVAILABLE) when the broker is unreachable."""
     try:
-        task.delay(argument)
+        task.delay(*arguments)
     except OperationalError as error:
         logger.error("The task %s was not queued: %s", task.name, error)
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The task queue is unavailable.") from error

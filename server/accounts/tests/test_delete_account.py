@@ -1,4 +1,5 @@
 import uuid
+from unittest.mock import Mock
 
 import pytest
 from django.apps import apps
@@ -48,8 +49,17 @@ def test_delete_account_sends_a_notice(phone, mailoutbox):
     assert (mail.to, mail.subject) == ([EMAIL], "Your Luckpenny account has been deleted")
 
 
-def test_delete_account_succeeds_when_the_broker_is_down(phone, stop_broker):
+def test_delete_account_sends_the_notice_when_the_broker_is_down(phone, stop_broker, mailoutbox):
     stop_broker()
+
+    phone.http.delete("/account")
+
+    assert [mail.to for mail in mailoutbox] == [[EMAIL]]
+
+
+def test_delete_account_succeeds_when_the_broker_and_smtp_are_down(phone, stop_broker, monkeypatch):
+    stop_broker()
+    monkeypatch.setattr("accounts.mail.send_mail", Mock(side_effect=ConnectionRefusedError))
 
     assert phone.http.delete("/account").status_code == 204
 

@@ -58,7 +58,8 @@ EMAIL_HOST_USER = smtp["EMAIL_HOST_USER"]
 EMAIL_HOST_PASSWORD = smtp["EMAIL_HOST_PASSWORD"]
 EMAIL_USE_TLS = smtp.get("EMAIL_USE_TLS", False)
 EMAIL_USE_SSL = smtp.get("EMAIL_USE_SSL", False)
-EMAIL_TIMEOUT = 20
+# Seconds. Below the app's timeout of 15 s, because a request sends its own notice without Redis.
+EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = get_required_variable("DEFAULT_FROM_EMAIL")
 
 # No default is safe: too low throttles all users as one, too high trusts a forged address.

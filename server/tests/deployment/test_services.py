@@ -135,6 +135,12 @@ def test_pull_succeeds_without_redis(phone, redis_outage):
     assert phone.pull_page().json()["entryEvents"] == [event]
 
 
+def test_notice_mail_is_sent_without_redis(deployment, phone, email, redis_outage):
+    phone.http.delete("/account")
+
+    assert "We have deleted" in deployment.smtp_sink.wait_for_text(email)
+
+
 def test_data_download_is_503_without_redis(phone, redis_outage):
     assert get_error(phone.http.post("/account/exports")) == (503, "service_unavailable")
 
