@@ -2,7 +2,7 @@
 
 from enum import StrEnum, auto
 
-from core.throttling import RateLimit
+from core.throttling import DatabaseRateLimit
 
 
 class Action(StrEnum):
@@ -12,10 +12,10 @@ class Action(StrEnum):
 
 
 def count_attempt(action: Action, email: str, client_address: str) -> None:
-    # The IP address comes first, so a throttled client cannot use up anyone's email limit.
-    RateLimit(f"{action}_by_address", client_address, cache_alias="database").count_request()
+    # The IP address comes first, so a throttled client cannot exhaust anyone's email limit.
+    DatabaseRateLimit(f"{action}_by_address", client_address).count_request()
     get_email_limit(action, email).count_request()
 
 
-def get_email_limit(action: Action, email: str) -> RateLimit:
-    return RateLimit(f"{action}_by_email", email, cache_alias="database")
+def get_email_limit(action: Action, email: str) -> DatabaseRateLimit:
+    return DatabaseRateLimit(f"{action}_by_email", email)

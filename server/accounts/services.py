@@ -50,7 +50,7 @@ def request_password_reset(email: str, client_address: str) -> None:
 
 def complete_password_reset(user: User) -> None:
     """Runs after the new password is saved, which itself revokes every token."""
-    # Someone who forgot a password has often used up the sign-in attempts on it.
+    # A user who forgot a password has often exhausted the sign-in rate.
     get_email_limit(Action.SIGN_IN, user.email).reset_count()
     send_notice_on_commit("password_changed", user.email)
 

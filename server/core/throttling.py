@@ -11,6 +11,7 @@ from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle, SimpleRateThrottle
 
 from core.errors import ApiError, ErrorCode
+from core.locks import acquire_lock
 
 if TYPE_CHECKING:
     from rest_framework.views import APIView
@@ -27,10 +28,12 @@ def get_client_address(request: HttpRequest) -> str:
 class RateLimit(SimpleRateThrottle):
     """The rate THROTTLE_RATES[scope] for one user id, IP address or email address."""
 
-    def __init__(self, scope: str, identity: str, cache_alias: str) -> None:
+    cache_alias = "default"
+
+    def __init__(self, scope: str, identity: str) -> None:
         self.scope = scope
         self.rate = settings.THROTTLE_RATES[scope]
-        self.cache = caches[cache_alias]
+        self.cache = caches[self.cache_alias]
         # A keyed hash keeps addresses out of the cache.
         self.key = salted_hmac(scope, identity, algorithm="sha256").hexdigest()
         super().__init__()
@@ -39,7 +42,7 @@ class RateLimit(SimpleRateThrottle):
         return self.key
 
     def count_request(self) -> None:
-        """Raises ApiError(THROTTLED) when the rate is used up."""
+        """Raises ApiError(THROTTLED) when the request exceeds the rate."""
         # Both arguments only reach get_cache_key.
         if not self.allow_request(None, None):  # type: ignore[arg-type]
             raise ApiError(
@@ -52,14 +55,25 @@ class RateLimit(SimpleRateThrottle):
         self.cache.delete(self.key)
 
 
+class DatabaseRateLimit(RateLimit):
+    """A RateLimit that is exact for concurrent requests, and does not depend on Redis."""
+
+    cache_alias = "database"
+
+    def count_request(self) -> None:
+        # The base class reads the history and then writes it, which loses concurrent updates.
+        with acquire_lock(self.cache, f"{self.key}.lock"):
+            super().count_request()
+
+
 class RequestRateThrottle(BaseThrottle):
     """Limits the API requests of one user, or of one IP address without a token."""
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
         identity = str(request.user.pk or get_client_address(request))
         try:
-            RateLimit("request", identity, cache_alias="default").count_request()
+            RateLimit("request", identity).count_request()
         except RedisError as error:
-            # Backup must go on while Redis is down.
+            # Backup must continue while Redis is down.
             logger.warning("The request rate was not checked: %s", error)
         return True

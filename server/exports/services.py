@@ -8,7 +8,7 @@ from django.utils import timezone
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
 from core.tasks import queue_task
-from core.throttling import RateLimit
+from core.throttling import DatabaseRateLimit
 from exports.models import AccountExport, ExportStatus
 from exports.tasks import build_export
 from sync.state import lock_sync_state
@@ -16,7 +16,7 @@ from sync.state import lock_sync_state
 
 def start_export(user: User) -> AccountExport:
     """Returns the user's pending export, or else replaces the previous one with a new one."""
-    RateLimit("export", str(user.id), cache_alias="database").count_request()
+    DatabaseRateLimit("export", str(user.id)).count_request()
     with transaction.atomic():
         lock_sync_state(user)
         previous_export = AccountExport.objects.filter(user=user).first()

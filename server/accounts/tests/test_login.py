@@ -54,7 +54,7 @@ def test_login_throttle_ignores_x_forwarded_for_without_a_proxy(api_client, set_
     assert sign_in(api_client, headers={"X-Forwarded-For": "192.0.2.2"}).status_code == 429
 
 
-def test_throttled_ip_address_does_not_use_up_an_email_limit(api_client, set_throttle_rates):
+def test_throttled_ip_address_does_not_exhaust_an_email_limit(api_client, set_throttle_rates):
     set_throttle_rates(sign_in_by_address="1/hour", sign_in_by_email="1/hour")
     sign_in(api_client, "sam@example.com", REMOTE_ADDR="192.0.2.1")
     sign_in(api_client, password="wrong", REMOTE_ADDR="192.0.2.1")
