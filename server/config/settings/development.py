@@ -1,7 +1,7 @@
 """Settings for one process on a developer's machine. PostgreSQL is the only service needed."""
 
 from .base import *
-from .environment import build_database_settings, env
+from .environment import build_database_settings, env, get_integer_variable
 
 # DEBUG stays off, so that the app gets the same JSON errors as in production.
 SECRET_KEY = "django-insecure-luckpenny-development-only"
@@ -25,6 +25,6 @@ DEFAULT_FROM_EMAIL = "Luckpenny <hello@luckpenny.test>"
 
 MEDIA_ROOT = BASE_DIR / "media"
 
-PORT = env.int("PORT", default=8000)
+PORT = get_integer_variable("PORT", default=8000)
 PUBLIC_URL = f"http://127.0.0.1:{PORT}"
 OPERATOR = {"name": "Luckpenny Development", "email": "hello@luckpenny.test", "retention_days": 30}

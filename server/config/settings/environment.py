@@ -1,6 +1,8 @@
 """Turns environment variables into settings values."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Any
 from urllib.parse import urlsplit
 
@@ -19,21 +21,48 @@ def get_required_variable(name: str) -> str:
     return value
 
 
+def get_integer_variable(name: str, default: int | None = None) -> int:
+    """The variable is required if `default` is None."""
+    if default is not None and not os.environ.get(name):
+        return default
+    value = get_required_variable(name)
+    if not value.isdecimal():
+        raise ImproperlyConfigured(f"{name} must be a non-negative integer, not {value!r}.")
+    return int(value)
+
+
+@contextmanager
+def convert_url_error(name: str) -> Iterator[None]:
+    """Replaces urllib's ValueError, which names no variable and can quote part of a password."""
+    try:
+        yield
+    except ValueError:
+        raise ImproperlyConfigured(
+            f"{name} has an invalid host or port. Percent-encode its user name and password."
+        ) from None
+
+
 def get_required_url(name: str, schemes: list[str]) -> str:
     url = get_required_variable(name)
-    if urlsplit(url).scheme not in schemes:
-        raise ImproperlyConfigured(f"The scheme of {name} must be {' or '.join(schemes)}.")
+    with convert_url_error(name):
+        parts = urlsplit(url)
+        if parts.scheme not in schemes:
+            raise ImproperlyConfigured(f"The scheme of {name} must be {' or '.join(schemes)}.")
+        # Reading the port also raises ValueError if it is not a number.
+        if not parts.hostname or parts.port == 0:
+            raise ValueError
     return url
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
-    database: dict[str, Any] = env.db_url_config(database_url)
+    with convert_url_error("DATABASE_URL"):
+        database: dict[str, Any] = env.db_url_config(database_url)
     if database.get("ENGINE") != "django.db.backends.postgresql" or not database.get("NAME"):
         raise ImproperlyConfigured("DATABASE_URL must have the form postgres://host/database.")
     database["CONN_HEALTH_CHECKS"] = True
     database.setdefault("OPTIONS", {})["pool"] = {
         "min_size": 1,
-        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "max_size": get_integer_variable("DATABASE_POOL_SIZE", default=10),
         # Seconds. A request must fail before the app's own timeout of 15 s.
         "timeout": 5,
     }

@@ -7,6 +7,7 @@ from .environment import (
     build_database_settings,
     build_storage_settings,
     env,
+    get_integer_variable,
     get_required_url,
     get_required_variable,
 )
@@ -17,7 +18,7 @@ PUBLIC_URL = get_required_url("PUBLIC_URL", ["https"]).rstrip("/")
 OPERATOR = {
     "name": get_required_variable("OPERATOR_NAME"),
     "email": get_required_variable("OPERATOR_EMAIL"),
-    "retention_days": env.int("RETENTION_DAYS", default=30),
+    "retention_days": get_integer_variable("RETENTION_DAYS", default=30),
 }
 
 DATABASES = {"default": build_database_settings(get_required_variable("DATABASE_URL"))}
@@ -63,7 +64,7 @@ EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = get_required_variable("DEFAULT_FROM_EMAIL")
 
 # No default is safe: too low throttles all users as one, too high trusts a forged address.
-REST_FRAMEWORK["NUM_PROXIES"] = int(get_required_variable("PROXY_COUNT"))
+REST_FRAMEWORK["NUM_PROXIES"] = get_integer_variable("PROXY_COUNT")
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
 # A load balancer probes a process directly, without TLS.

@@ -46,7 +46,11 @@ def test_deploy_check_passes_without_warnings(run_command):
         ("EMAIL_URL", ""),
         ("DEFAULT_FROM_EMAIL", ""),
         ("PUBLIC_URL", "http://luckpenny.example"),
+        ("PUBLIC_URL", "https://"),
         ("STORAGE_DIRECTORY", ""),
+        ("PROXY_COUNT", ""),
+        ("PROXY_COUNT", "-1"),
+        ("RETENTION_DAYS", "a month"),
     ],
 )
 def test_production_refuses_to_start_and_names_the_variable(run_command, name, value):
@@ -54,6 +58,25 @@ def test_production_refuses_to_start_and_names_the_variable(run_command, name, v
 
     assert result.returncode == 1
     assert name in result.stderr.splitlines()[-1]
+
+
+@pytest.mark.parametrize(
+    ("name", "scheme"),
+    [("DATABASE_URL", "postgres"), ("EMAIL_URL", "smtp"), ("REDIS_URL", "redis")],
+)
+def test_unencoded_password_is_reported_without_its_text(run_command, name, scheme):
+    result = run_command(DEPLOY_CHECK, **{name: f"{scheme}://user:kettle/41@127.0.0.1/0"})
+
+    assert name in result.stderr.splitlines()[-1]
+    assert "kettle" not in result.stderr
+
+
+def test_empty_optional_variable_has_its_default(run_command):
+    script = "from django.conf import settings; print(settings.OPERATOR['retention_days'])"
+
+    result = run_command(["shell", "--no-imports", "-c", script], RETENTION_DAYS="")
+
+    assert result.stdout == "30\n"
 
 
 def test_celery_verifies_the_certificate_of_redis(run_command):
