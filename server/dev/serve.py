@@ -1,4 +1,4 @@
-"""Prepares the development database and serves the API on 127.0.0.1:$PORT."""
+"""Prepares the development database and serves the API on $SERVER_HOST:$PORT."""
 
 import os
 import sys
@@ -27,7 +27,9 @@ def main() -> None:
     from dev.demo_account import create_demo_account
 
     create_demo_account()
-    uvicorn.run("config.asgi:application", host="127.0.0.1", port=settings.PORT, lifespan="off")
+    uvicorn.run(
+        "config.asgi:application", host=settings.SERVER_HOST, port=settings.PORT, lifespan="off"
+    )
 
 
 if __name__ == "__main__":
