@@ -9,3 +9,7 @@ def test_privacy_page_shows_the_operators_settings(client, settings):
     assertContains(response, "Pat &amp; Co runs Luckpenny")
     assertContains(response, "mailto:privacy@example.com")
     assertContains(response, "up to 14 days")
+
+
+def test_privacy_page_discloses_the_android_system_backup(client):
+    assertContains(client.get("/privacy"), "your Google account may also hold a copy")

@@ -34,6 +34,10 @@
     <h2>Who else handles it</h2>
     <p>Only the providers that host our servers and deliver our email, on our behalf. Apple or Google takes any subscription payment, and we never see your card details.</p>
 
+    <h2>On your phone</h2>
+    <p>Your entries, wins and links are kept on your phone, with or without an account. Deleting your cloud data or your account leaves them there.</p>
+    <p>If Android’s own backup is on, your Google account may also hold a copy of them, with your settings and the email address that you sign in with. We cannot see or delete that copy. You can turn Android’s backup off in your phone’s settings.</p>
+
     <h2>Cookies</h2>
     <p>The forms on this site use up to two cookies to keep them secure. Both end when you close your browser.</p>
 
