@@ -18,7 +18,10 @@ from pages.forms import DeleteAccountForm, EmailForm, NewPasswordForm
 
 def get_user_message(error: ApiError) -> str:
     if error.code == ErrorCode.INVALID_CREDENTIALS:
-        return "That email address and password do not match an account."
+        return (
+            "That email address and password do not match an account. "
+            "If you have just deleted yours, look out for our email confirming it."
+        )
     if error.retry_after_seconds:
         minute_count = math.ceil(error.retry_after_seconds / 60)
         return f"Too many attempts. Try again in {minute_count} minute{pluralize(minute_count)}."
@@ -47,7 +50,12 @@ class DeleteAccountView(ServiceFormView):
 
     def submit_fields(self, fields: dict[str, Any], client_address: str) -> None:
         user = services.authenticate_user(fields["email"], fields["password"], client_address)
-        services.delete_account(user)
+        try:
+            services.delete_account(user)
+        except ApiError as error:
+            # INVALID_TOKEN: a concurrent request deleted the account, as after a double click.
+            if error.code != ErrorCode.INVALID_TOKEN:
+                raise
 
 
 class ForgottenPasswordView(ServiceFormView):

@@ -22,6 +22,19 @@ def test_form_deletes_the_account(client):
     assert not User.objects.exists()
 
 
+def test_form_confirms_a_deletion_that_a_concurrent_request_made(client, user, monkeypatch):
+    monkeypatch.setattr("accounts.services.authenticate_user", lambda *_: user)
+    User.objects.all().delete()
+
+    assertContains(submit_form(client), "Your account has been deleted")
+
+
+def test_repeated_submission_refers_to_the_notice_mail(client):
+    submit_form(client)
+
+    assertContains(submit_form(client), "look out for our email confirming it")
+
+
 def test_form_refuses_a_wrong_password(client):
     assertContains(submit_form(client, password="wrong"), "do not match an account")
     assert User.objects.exists()

@@ -15,6 +15,7 @@
     {% else %}
         <h1>This link no longer works</h1>
         <p>It has expired or has already been used. Your backup is safe.</p>
+        <p>If you have just saved a new password, try signing in to the app with it.</p>
         <a class="button" href="{% url 'forgotten-password' %}">Get a new link</a>
     {% endif %}
 {% endblock %}
