@@ -50,11 +50,13 @@ def open_export_file(user: User, export_id: UUID) -> IO[bytes]:
         return default_storage.open(export.file_path)
     except FileNotFoundError:
         # A database restore brings back rows whose files have been deleted.
-        raise ApiError(ErrorCode.NOT_FOUND, f"The file of export {export_id} is gone.") from None
+        raise ApiError(
+            ErrorCode.NOT_FOUND, f"The file of export {export_id} does not exist."
+        ) from None
 
 
 def delete_export(user: User) -> None:
-    """Deletes the user's export, if any. A file that stays is left to delete_expired_exports."""
+    """Deletes the user's export, if any. delete_expired_exports removes an orphaned file."""
     export = AccountExport.objects.filter(user=user).first()
     if export:
         file_path = export.file_path

@@ -40,7 +40,7 @@ def update_export(export: AccountExport, **fields: object) -> bool:
 
 @shared_task
 def delete_expired_exports() -> None:
-    """Deletes expired exports, then every file without one, as a storage outage can leave."""
+    """Deletes expired exports, then the orphaned files that a storage outage can leave."""
     AccountExport.objects.filter(created_at__lte=timezone.now() - EXPORT_LIFETIME).delete()
     # Files are listed first: a row exists before its file does.
     stored_paths = list_stored_paths()

@@ -86,7 +86,7 @@ def test_register_stores_the_canonical_email(api_client, text, expected_email):
         ("p" * 250 + "@example.com", "max_length"),
     ],
 )
-def test_register_names_the_fault_in_an_email(api_client, email, expected_code):
+def test_register_returns_the_error_code_of_an_invalid_email(api_client, email, expected_code):
     assert expected_code in get_field_error_codes(register_account(api_client, email), "email")
 
 
@@ -99,7 +99,7 @@ def test_register_names_the_fault_in_an_email(api_client, email, expected_code):
         (EMAIL, "password_too_similar"),
     ],
 )
-def test_register_names_the_fault_in_a_password(api_client, password, expected_code):
+def test_register_returns_the_error_code_of_a_weak_password(api_client, password, expected_code):
     response = register_account(api_client, password=password)
 
     assert get_field_error_codes(response, "password") == [expected_code]
