@@ -5,6 +5,7 @@ import { foldCase } from './normalize'
 export const FOREIGN_CURRENCY = /[$€¥]|\b(usd|eur|euros?|dollars?)\b/i
 
 const POUND_MARKERS = /£|gbp|pounds?|quid/g
+const POUND_CURRENCY = /^$|£|gbp|pound|sterling/i
 const ESTIMATE_PREFIX = /^(~|about|approx|around|circa|c|est|rrp|worth)[.:]?/
 const ESTIMATE_SUFFIX = /[(-]?(approx|est|ish|rrp)\.?\)?$/
 const WHOLE_PENCE = /^(\d+)p$/
@@ -29,6 +30,10 @@ const convertToPence = (amount: string): number | null => {
     }
     return parsePence(amount)
 }
+
+/** A blank `currency` means pounds. */
+export const isPoundCurrency = (currency: string = ''): boolean =>
+    POUND_CURRENCY.test(currency)
 
 /** Reads an amount in pounds as pence. Null for another currency, or above the limit for a win. */
 export const parseAmount = (text: string): number | null => {

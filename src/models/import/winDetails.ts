@@ -11,7 +11,7 @@ import {
     parseDeliveryStatus,
     parseNotificationMethod,
 } from './aliases'
-import { parseAmount } from './amounts'
+import { isPoundCurrency, parseAmount } from './amounts'
 import { createCellGetter, quoteCell, unescapeCell } from './cells'
 import {
     COLUMN_FIELD_LABELS,
@@ -22,6 +22,7 @@ import { normalizeLine } from './normalize'
 import { isOwnExport, type WinTable } from './winTable'
 
 const EMPTY_VALUE = /^(£?\s*[-–—]*|n\/a|uncategorised)$/i
+const CURRENCY_HEADING = /^currency$/i
 
 export interface WinDetails {
     fields: Omit<WinFields, 'dayDate'>
@@ -39,6 +40,9 @@ export const createDetailsReader = (
         heading === '' || isNotesHeading(heading)
             ? ''
             : `${normalizeLine(heading).replace(/:$/, '')}: `,
+    )
+    const currencyIndex = table.headings.findIndex(heading =>
+        CURRENCY_HEADING.test(heading),
     )
     // Memoised because these columns repeat a few values.
     const parsers = {
@@ -100,7 +104,11 @@ export const createDetailsReader = (
 
         const fields = {
             item: readLine('item', MAX_ITEM_LENGTH),
-            valuePence: readValue('valuePence', parsers.amount),
+            valuePence: readValue('valuePence', text =>
+                isPoundCurrency(cells[currencyIndex])
+                    ? parsers.amount(text)
+                    : null,
+            ),
             promoter: readLine('promoter', MAX_PROMOTER_LENGTH) || null,
             category: readValue('category', parsers.category),
             notifiedBy: readValue('notifiedBy', parsers.method) ?? 'other',

@@ -168,6 +168,24 @@ describe('a CSV file of wins', () => {
         })
     })
 
+    it.each([
+        ['GBP', 2000],
+        ['£', 2000],
+        ['', 2000],
+        ['EUR', null],
+        ['AUD', null],
+    ])(
+        'reads 20 with a Currency column of "%s" as %s pence',
+        async (currency, expectedPence) => {
+            const { wins } = await readRow(
+                `2026-05-02,Mug,20,${currency}`,
+                'Date,Prize,Value,Currency',
+            )
+
+            expect(wins[0].valuePence).toBe(expectedPence)
+        },
+    )
+
     it('shortens a long prize by code points and keeps it whole in the notes', async () => {
         const item = '🎁'.repeat(121)
 
