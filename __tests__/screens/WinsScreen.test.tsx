@@ -38,6 +38,12 @@ describe('the list', () => {
         }),
     ]
 
+    it('says when a win has no category', async () => {
+        await openWins([winFactory.build({ category: null, imported: true })])
+
+        expect(screen.getByText(/Uncategorised/)).toBeVisible()
+    })
+
     it('shows the newest win first', async () => {
         await openWins(wins)
 

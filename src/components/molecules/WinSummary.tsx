@@ -1,6 +1,7 @@
 import React from 'react'
 import { StyleSheet } from 'react-native'
 import { useAppSelector } from '../../hooks/useAppStore'
+import { getCategoryLabel } from '../../models/category'
 import { formatPounds } from '../../models/money'
 import { describeDelivery, type WinFields } from '../../models/win'
 import { selectToday } from '../../store/calendar/slice'
@@ -15,12 +16,14 @@ interface WinSummaryProps {
 const WinSummary: React.FC<WinSummaryProps> = ({ win, dateText }) => {
     const today = useAppSelector(selectToday)
     const isCounted = win.deliveryStatus !== 'not_received'
+    // Any other category is clear from its icon.
+    const categoryText = win.category === null ? getCategoryLabel(null) : null
 
     return (
         <RecordSummary
             category={win.category}
             title={win.item}
-            details={[win.promoter, dateText]}
+            details={[win.promoter, dateText, categoryText]}
             status={describeDelivery(win, today)}>
             {win.valuePence !== null && (
                 <AppText
