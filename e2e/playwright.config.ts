@@ -5,7 +5,8 @@ const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5174'
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`
 
 const SERVER_PORT = process.env.E2E_SERVER_PORT ?? '8001'
-const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`
+const SERVER_HOST = '127.0.0.1'
+const SERVER_URL = `http://${SERVER_HOST}:${SERVER_PORT}`
 
 // A database of its own, on the PostgreSQL of DATABASE_URL.
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres:///')
@@ -33,7 +34,11 @@ export default defineConfig({
     webServer: [
         {
             command: 'npm run dev:server',
-            env: { DATABASE_URL: databaseUrl.href, PORT: SERVER_PORT },
+            env: {
+                DATABASE_URL: databaseUrl.href,
+                PORT: SERVER_PORT,
+                SERVER_HOST,
+            },
             url: `${SERVER_URL}/health`,
         },
         {

@@ -8,7 +8,7 @@ const MONTH_INDEX_KEY = 'months'
 
 const getSummaryKey = (month: Month): string => `summaries/${month}`
 
-export const readMonthIndex = (transaction: Transaction): Promise<Month[]> =>
+const readMonthIndex = (transaction: Transaction): Promise<Month[]> =>
     transaction.readValue(MONTH_INDEX_KEY, [])
 
 export const addToMonthIndex = async (
