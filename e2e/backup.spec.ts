@@ -1,28 +1,21 @@
-import { type Browser, expect, type Page, test } from '@playwright/test'
+import { type Browser, expect, test } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
-import { openTab, pressButton, recordHamper } from './support'
+import {
+    openAccount,
+    openTab,
+    pressButton,
+    recordHamper,
+    submitCredentials,
+    waitUntilBackedUp,
+} from './support'
 
 let email: string
-
-const submitCredentials = async (page: Page, buttonName: string) => {
-    await page.getByLabel('Email', { exact: true }).fill(email)
-    await page.getByLabel('Password', { exact: true }).fill('lucky-hamper-27')
-    await pressButton(page, buttonName)
-}
-
-const openAccount = async (page: Page) => {
-    await openTab(page, 'More')
-    await pressButton(page, 'Plan & account')
-}
-
-const waitUntilBackedUp = (page: Page) =>
-    expect(page.getByText('Everything is backed up.')).toBeVisible()
 
 const restoreOnNewPhone = async (browser: Browser) => {
     const page = await browser.newPage()
     await page.goto('/')
     await pressButton(page, 'New phone? Restore my backup')
-    await submitCredentials(page, 'Sign in')
+    await submitCredentials(page, email, 'Sign in')
     await pressButton(page, 'Restore from cloud')
     await pressButton(page, 'Done')
     return page
@@ -35,7 +28,7 @@ test.beforeEach('buy Premium and turn backup on', async ({ page }) => {
     await pressButton(page, /^Upgrade for/)
     await pressButton(page, 'Turn on backup')
     await pressButton(page, 'New here? Create an account')
-    await submitCredentials(page, 'Create account')
+    await submitCredentials(page, email, 'Create account')
     await expect(page.getByText('Backup is on')).toBeVisible()
     await page.reload()
 })

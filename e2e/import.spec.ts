@@ -1,6 +1,12 @@
 import { expect, type Page, test } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
-import { openTab, pressButton } from './support'
+import {
+    openAccount,
+    openTab,
+    pressButton,
+    submitCredentials,
+    waitUntilBackedUp,
+} from './support'
 
 const HEADINGS = 'Date won;Prize;Value'
 const EGGS_ROW = '02/05/2024;Crème eggs;£12,50'
@@ -26,14 +32,8 @@ const importRows = async (page: Page, rows: string[]) => {
 
 const openSignIn = async (page: Page) => {
     await page.goto('/')
-    await openTab(page, 'More')
-    await pressButton(page, 'Plan & account')
+    await openAccount(page)
     await pressButton(page, /^Sign in/)
-}
-
-const fillCredentials = async (page: Page, email: string) => {
-    await page.getByLabel('Email', { exact: true }).fill(email)
-    await page.getByLabel('Password', { exact: true }).fill('lucky-hamper-27')
 }
 
 test('a win from a Windows-1252 spreadsheet is there after a restart', async ({
@@ -57,16 +57,14 @@ test('a restore does not double a win that both phones imported', async ({
     await importRows(page, [EGGS_ROW, MUG_ROW])
     await openSignIn(page)
     await pressButton(page, 'New here? Create an account')
-    await fillCredentials(page, email)
-    await pressButton(page, 'Create account')
+    await submitCredentials(page, email, 'Create account')
     await pressButton(page, 'Done')
-    await expect(page.getByText('Everything is backed up.')).toBeVisible()
+    await waitUntilBackedUp(page)
     const otherPhone = await browser.newPage()
     await importRows(otherPhone, [EGGS_ROW])
 
     await openSignIn(otherPhone)
-    await fillCredentials(otherPhone, email)
-    await pressButton(otherPhone, 'Sign in')
+    await submitCredentials(otherPhone, email, 'Sign in')
     await pressButton(otherPhone, 'Restore from cloud')
     await pressButton(otherPhone, 'Done')
 

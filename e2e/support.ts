@@ -14,3 +14,21 @@ export const recordHamper = async (page: Page) => {
     await pressButton(page, 'Save')
     await expect(page.getByTestId('confetti')).toBeVisible()
 }
+
+export const openAccount = async (page: Page) => {
+    await openTab(page, 'More')
+    await pressButton(page, 'Plan & account')
+}
+
+export const submitCredentials = async (
+    page: Page,
+    email: string,
+    buttonName: string,
+) => {
+    await page.getByLabel('Email', { exact: true }).fill(email)
+    await page.getByLabel('Password', { exact: true }).fill('lucky-hamper-27')
+    await pressButton(page, buttonName)
+}
+
+export const waitUntilBackedUp = (page: Page) =>
+    expect(page.getByText('Everything is backed up.')).toBeVisible()
