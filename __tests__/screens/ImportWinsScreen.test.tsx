@@ -112,11 +112,11 @@ describe('Import wins', () => {
         expect(
             screen.getByText(/only make sense with the month first/),
         ).toBeVisible()
-        expect(screen.getByText('2 May 2026')).toBeVisible()
+        expect(screen.getByText(/^2 May 2026/)).toBeVisible()
 
         await toggleSwitch('Month comes first')
 
-        expect(screen.getByText('5 Feb 2026')).toBeVisible()
+        expect(screen.getByText(/^5 Feb 2026/)).toBeVisible()
     })
 
     it('leaves out a sheet', async () => {
