@@ -1,5 +1,5 @@
 import { getDateRange } from '../../src/models/period'
-import { computeStats } from '../../src/models/stats'
+import { computeStats, listLoggedDays } from '../../src/models/stats'
 import {
     formatDailyAverage,
     formatOdds,
@@ -16,7 +16,7 @@ const buildStats = ({
     today = TODAY,
 }) =>
     computeStats(
-        buildSummaries(counts),
+        listLoggedDays(buildSummaries(counts)),
         wins,
         getDateRange({ kind, offset }, today),
     )

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs'
+import sortedIndex from 'lodash/sortedIndex'
 import sumBy from 'lodash/sumBy'
 import { countDays, type DayDate, toDayDate } from './day'
 import type { DateRange } from './period'
@@ -48,6 +49,7 @@ const getBarStart = (dayDate: DayDate, unit: BarUnit): dayjs.Dayjs =>
         ? dayjs(dayDate).subtract(1, 'day').startOf('week').add(1, 'day')
         : dayjs(dayDate).startOf(unit)
 
+/** `loggedDays` must be oldest first. */
 export const computeChart = (
     loggedDays: LoggedDay[],
     range: DateRange,
@@ -57,16 +59,16 @@ export const computeChart = (
         countDays(range.firstDay, range.lastDay) <= 7
             ? 'ddd'
             : DATE_FORMATS[unit].axis
+    const dayDates = loggedDays.map(day => day.dayDate)
     const bars: Bar[] = []
     for (
         let start = getBarStart(range.firstDay, unit);
         toDayDate(start) <= range.lastDay;
         start = start.add(1, unit)
     ) {
-        const firstDay = toDayDate(start)
-        const nextFirstDay = toDayDate(start.add(1, unit))
-        const days = loggedDays.filter(
-            day => day.dayDate >= firstDay && day.dayDate < nextFirstDay,
+        const days = loggedDays.slice(
+            sortedIndex(dayDates, toDayDate(start)),
+            sortedIndex(dayDates, toDayDate(start.add(1, unit))),
         )
         bars.push({
             axisLabel: start.format(axisFormat),

@@ -1,6 +1,5 @@
 import { CATEGORY_IDS, getCategoryLabel } from './category'
 import { addDays } from './day'
-import { EMPTY_DAY_SUMMARY, getDayTotal, getEntryCount } from './daySummary'
 import { formatDecimalPounds } from './money'
 import { sortByKey } from './sort'
 import type { Stats } from './stats'
@@ -36,24 +35,22 @@ export const WIN_HEADINGS = {
  */
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/
 
+const EMPTY_DAY = { categoryCounts: CATEGORY_IDS.map(() => 0), entryCount: 0 }
+
 const createDayRows = ({ activeRange, loggedDays }: Stats): Row[] => {
     if (activeRange === null) {
         return []
     }
-    const summariesByDay = new Map(
-        loggedDays.map(day => [day.dayDate, day.summary]),
-    )
+    const daysByDate = new Map(loggedDays.map(day => [day.dayDate, day]))
     const rows: Row[] = []
     for (
         let dayDate = activeRange.firstDay;
         dayDate <= activeRange.lastDay;
         dayDate = addDays(dayDate, 1)
     ) {
-        const summary = summariesByDay.get(dayDate) ?? EMPTY_DAY_SUMMARY
-        const counts = CATEGORY_IDS.map(category =>
-            getEntryCount(summary, category),
-        )
-        rows.push([dayDate, ...counts, getDayTotal(summary)])
+        const { categoryCounts, entryCount } =
+            daysByDate.get(dayDate) ?? EMPTY_DAY
+        rows.push([dayDate, ...categoryCounts, entryCount])
     }
     return rows
 }

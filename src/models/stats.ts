@@ -1,21 +1,19 @@
+import groupBy from 'lodash/groupBy'
 import maxBy from 'lodash/maxBy'
 import orderBy from 'lodash/orderBy'
+import sum from 'lodash/sum'
 import sumBy from 'lodash/sumBy'
 import { CATEGORY_IDS, type CategoryId } from './category'
 import { countDays, type DayDate } from './day'
-import {
-    type DaySummary,
-    getDayTotal,
-    getEntryCount,
-    type MonthSummaries,
-} from './daySummary'
+import { getEntryCount, type MonthSummaries } from './daySummary'
 import { type DateRange, isInRange } from './period'
 import { sortByKey } from './sort'
 import { getPrizePence, sumPrizePence, type Win } from './win'
 
 export interface LoggedDay {
     dayDate: DayDate
-    summary: DaySummary
+    /** In the order of CATEGORY_IDS. */
+    categoryCounts: number[]
     /** At least 1. */
     entryCount: number
 }
@@ -44,14 +42,16 @@ export interface Stats extends Totals {
     categories: CategoryTotals[]
 }
 
-const listLoggedDays = (summaries: MonthSummaries): LoggedDay[] => {
+/** Oldest first. */
+export const listLoggedDays = (summaries: MonthSummaries): LoggedDay[] => {
     const days = Object.values(summaries)
         .flatMap(monthSummary => Object.entries(monthSummary))
-        .map(([dayDate, summary]) => ({
-            dayDate,
-            summary,
-            entryCount: getDayTotal(summary),
-        }))
+        .map(([dayDate, summary]) => {
+            const categoryCounts = CATEGORY_IDS.map(category =>
+                getEntryCount(summary, category),
+            )
+            return { dayDate, categoryCounts, entryCount: sum(categoryCounts) }
+        })
         .filter(day => day.entryCount > 0)
     return sortByKey(days, day => day.dayDate)
 }
@@ -79,13 +79,14 @@ const computeCategoryTotals = (
     days: LoggedDay[],
     wins: Win[],
 ): CategoryTotals[] => {
+    const winsByCategory = groupBy(wins, win => win.category)
     const categories = [...CATEGORY_IDS, null]
-        .map(category => {
+        .map((category, index) => {
             const entryCount =
                 category === null
                     ? 0
-                    : sumBy(days, day => getEntryCount(day.summary, category))
-            const categoryWins = wins.filter(win => win.category === category)
+                    : sumBy(days, day => day.categoryCounts[index])
+            const categoryWins = winsByCategory[String(category)] ?? []
             return { category, ...computeTotals(entryCount, categoryWins) }
         })
         .filter(totals => totals.entryCount > 0 || totals.winCount > 0)
@@ -94,11 +95,10 @@ const computeCategoryTotals = (
 
 /** The one source of the figures on Stats and in an export. */
 export const computeStats = (
-    summaries: MonthSummaries,
+    allDays: LoggedDay[],
     allWins: Win[],
     range: DateRange,
 ): Stats => {
-    const allDays = listLoggedDays(summaries)
     const loggedDays = allDays.filter(day => isInRange(day.dayDate, range))
     const wins = allWins.filter(win => isInRange(win.dayDate, range))
     const entryCount = sumBy(loggedDays, day => day.entryCount)
