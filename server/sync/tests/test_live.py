@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 
 import pytest
 from channels.db import database_sync_to_async
-from channels.layers import InMemoryChannelLayer
+from channels.layers import BaseChannelLayer, InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
@@ -81,3 +81,19 @@ def test_push_succeeds_when_the_channel_layer_hangs(phone, monkeypatch):
     monkeypatch.setattr(InMemoryChannelLayer, "group_send", lambda *_: asyncio.Event().wait())
 
     assert phone.push_records([EventFactory()]).status_code == 200
+
+
+def test_pushes_to_an_external_layer_share_one_event_loop(phone, settings, monkeypatch):
+    loops = []
+
+    async def record_loop(*_):
+        loops.append(asyncio.get_running_loop())
+
+    settings.CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.BaseChannelLayer"}}
+    monkeypatch.setattr(BaseChannelLayer, "group_send", record_loop)
+
+    phone.push_records([EventFactory()])
+    phone.push_records([EventFactory()])
+
+    first_loop, second_loop = loops
+    assert first_loop is second_loop

@@ -99,3 +99,12 @@ def test_gzipped_pull_takes_at_most_40_bytes_an_event(phone):
     response = phone.http.get("/sync/pull", headers={"Accept-Encoding": "gzip"})
 
     assert len(response.content) <= 40 * len(result["acceptedIds"])
+
+
+def test_pull_takes_five_queries(phone, django_assert_num_queries):
+    phone.push_records(
+        EventFactory.build_batch(10), WinFactory.build_batch(10), LinkFactory.build_batch(10)
+    )
+
+    with django_assert_num_queries(5):
+        phone.pull_page()

@@ -148,3 +148,11 @@ def test_push_refuses_a_malformed_cursor(phone, cursor):
     phone.cursor = cursor
 
     assert get_error(phone.push_records([EventFactory()])) == (400, "invalid_request")
+
+
+@pytest.mark.parametrize("event_count", [1, 1000])
+def test_query_count_of_a_push_is_constant(phone, django_assert_num_queries, event_count):
+    events = EventFactory.build_batch(event_count)
+
+    with django_assert_num_queries(7):
+        phone.push_records(events)
