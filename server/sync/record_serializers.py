@@ -4,7 +4,8 @@ from collections.abc import Iterable, Iterator
 from typing import Any
 
 from django.core.validators import RegexValidator
-from django.db.models import QuerySet
+from django.db.models import F, Func, QuerySet, TextField, Value
+from django.db.models.functions import Cast
 from rest_framework import serializers
 
 from core.fields import InstantField
@@ -15,6 +16,20 @@ from sync.models import CompLink, EntryEvent, SyncedRecord, Win
 HTTP_PREFIX_VALIDATOR = RegexValidator(
     r"^[Hh][Tt][Tt][Pp][Ss]?://", "Must start with http:// or https://."
 )
+
+# For PostgreSQL's to_char. Django sets each connection's time zone to UTC.
+DATE_PATTERNS: dict[type, str] = {
+    serializers.DateField: "YYYY-MM-DD",
+    InstantField: 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"',
+}
+
+
+def format_column(field: "serializers.Field[Any, Any, Any, Any]") -> F | Func:
+    """Selects the JSON value of `field`. PostgreSQL formats ids and dates faster than Python."""
+    column = F(str(field.source))
+    if pattern := DATE_PATTERNS.get(type(field)):
+        return Func(column, Value(pattern), function="to_char", output_field=TextField())
+    return Cast(column, TextField()) if isinstance(field, serializers.UUIDField) else column
 
 
 class ExactTextField(serializers.CharField):
@@ -30,16 +45,12 @@ class RecordSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="record_id")
 
     def select_rows(self, records: QuerySet[Any]) -> "QuerySet[Any, tuple[Any, ...]]":
-        return records.values_list(*(str(field.source) for field in self.fields.values()))
+        return records.values_list(*map(format_column, self.fields.values()))
 
     def serialize_rows(self, rows: Iterable[tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
         """Like `to_representation` for the result of `select_rows`, without model instances."""
-        named_fields = list(self.fields.items())
-        for row in rows:
-            yield {
-                name: None if value is None else field.to_representation(value)
-                for (name, field), value in zip(named_fields, row, strict=True)
-            }
+        names = list(self.fields)
+        return (dict(zip(names, row, strict=True)) for row in rows)
 
 
 class EntryEventSerializer(RecordSerializer):

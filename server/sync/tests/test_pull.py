@@ -2,6 +2,8 @@ import random
 import uuid
 from datetime import UTC, datetime, timedelta
 
+import pytest
+
 from sync.choices import Category
 from tests.factories import EventFactory, LinkFactory, WinFactory
 from tests.phone import get_error
@@ -108,3 +110,13 @@ def test_pull_takes_five_queries(phone, django_assert_num_queries):
 
     with django_assert_num_queries(5):
         phone.pull_page()
+
+
+@pytest.mark.parametrize(
+    "instant", ["0001-01-01T00:00:00.000Z", "2027-06-30T23:30:05.007Z", "9999-12-31T23:59:59.999Z"]
+)
+def test_pull_returns_dates_and_instants_as_they_were_pushed(phone, instant):
+    event = EventFactory(dayDate=instant[:10], createdAt=instant)
+    phone.push_records([event])
+
+    assert phone.pull_page().json()["entryEvents"] == [event]
