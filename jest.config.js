@@ -14,6 +14,7 @@ const ESM_PACKAGES = [
     'dom(handler|utils|elementtype|-serializer)',
     'entities',
     '@exodus',
+    '@noble',
 ]
 
 module.exports = {

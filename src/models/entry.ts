@@ -1,11 +1,12 @@
 import orderBy from 'lodash/orderBy'
-import { v4 as createRandomUuid, v5 as deriveUuid } from 'uuid'
+import { v4 as createRandomUuid, parse as parseUuid } from 'uuid'
 import type { CategoryId } from './category'
 import type { DayDate, Instant } from './day'
+import { deriveUuid } from './deriveUuid'
 import type { SyncedRecord } from './record'
 
 // Part of the stored format: every phone must derive the same undo id.
-const UNDO_ID_NAMESPACE = '6f1d3c0e-8b5a-4e27-9c41-2a7d90b3e5f8'
+const UNDO_ID_NAMESPACE = parseUuid('6f1d3c0e-8b5a-4e27-9c41-2a7d90b3e5f8')
 
 const MAX_TYPED_COUNT = 999
 

@@ -1,5 +1,5 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
-import { v5 as deriveUuid, parse as parseUuid } from 'uuid'
+import { parse as parseUuid } from 'uuid'
+import { deriveUuid } from '../deriveUuid'
 import { type EditableRecord, reviseRecord } from '../record'
 
 // Part of the stored format, like the keys: a change would import every file a second time.
@@ -13,7 +13,7 @@ export const INITIAL_VERSION: Omit<EditableRecord, 'id'> = {
 }
 
 export const deriveRecordId = (contentKey: string): string =>
-    deriveUuid(utf8fromStringLoose(contentKey), ID_NAMESPACE)
+    deriveUuid(contentKey, ID_NAMESPACE)
 
 /**
  * Like reviseRecord, for an import or its undo. Dividing the time puts `updatedAt`
