@@ -1,4 +1,5 @@
 import { CFB } from '@e965/xlsx/dist/xlsx.mini.min.js'
+import { zipSync } from 'fflate'
 import {
     createSheet,
     createWorkbook,
@@ -153,10 +154,8 @@ describe('a workbook of wins', () => {
         await expect(readWinContent(bytes)).rejects.toThrow('such as .xls,')
     })
 
-    it('is refused when it would unpack to 1 GB', async () => {
-        const bytes = Buffer.from(createMugWorkbook())
-        const unpackedSizeOffset = bytes.indexOf('PK\x01\x02') + 24
-        bytes.writeUInt32LE(1e9, unpackedSizeOffset)
+    it('is refused when it would unpack to over 30 MB', async () => {
+        const bytes = zipSync({ 'sheet.xml': new Uint8Array(32 * 1024 * 1024) })
 
         await expect(readWinContent(bytes)).rejects.toThrow('too big to open')
     })

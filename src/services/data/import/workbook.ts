@@ -1,12 +1,12 @@
 // Metro inlines these named imports, so SheetJS is evaluated when the first workbook is opened.
 import {
     type CellObject,
-    CFB,
     read,
     SSF,
     utils,
     type WorkSheet,
 } from '@e965/xlsx/dist/xlsx.mini.min.js'
+import { zipSync } from 'fflate'
 import memoize from 'lodash/memoize'
 import round from 'lodash/round'
 import sumBy from 'lodash/sumBy'
@@ -21,9 +21,8 @@ import {
 import type { Sheet, SheetRow } from '../../../models/import/sheet'
 import { sanitizeText } from '../../../models/text'
 import { decodeText, hasSignature } from './fileContent'
-import { getUnpackedByteCount } from './zip'
+import { unpackArchive } from './zip'
 
-const MAX_UNPACKED_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE
 const MAX_COLUMN_COUNT = 200
 
 // A smaller workbook is parsed quickly enough without counting its rows first.
@@ -97,29 +96,15 @@ const readRows = (sheet: WorkSheet, date1904: boolean): SheetRow[] => {
 }
 
 /** A sheet's declared range is no measure: it includes rows that are only formatted. */
-const countFilledRows = (bytes: Uint8Array): number => {
-    const entries: { content?: Uint8Array }[] = CFB.read(bytes, {
-        type: 'array',
-    }).FileIndex
-    return sumBy(
-        entries,
-        ({ content }) =>
-            decodeText(new Uint8Array(content ?? []))
-                .split('</row>')
-                .filter(rowXml => CELL_VALUE_END_TAG.test(rowXml)).length,
-    )
-}
+const countFilledRows = (content: Uint8Array): number =>
+    decodeText(content)
+        .split('</row>')
+        .filter(rowXml => CELL_VALUE_END_TAG.test(rowXml)).length
 
-const checkWorkbookSize = (bytes: Uint8Array): void => {
-    const byteCount = getUnpackedByteCount(bytes)
-    if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
-        throw new ImportRefusedError(
-            'This workbook is too big to open. Save your wins as a CSV file and import that.',
-        )
-    }
+const checkRowCount = (contents: Uint8Array[]): void => {
     if (
-        byteCount > ROW_CHECK_BYTE_COUNT &&
-        countFilledRows(bytes) > MAX_PARSED_ROW_COUNT
+        sumBy(contents, content => content.length) > ROW_CHECK_BYTE_COUNT &&
+        sumBy(contents, countFilledRows) > MAX_PARSED_ROW_COUNT
     ) {
         throw createRowLimitError('rows')
     }
@@ -148,8 +133,10 @@ export const isCompoundFile = (bytes: Uint8Array): boolean =>
 /** `bytes` must be a ZIP archive. Date cells become YYYY-MM-DD. */
 export const parseWorkbook = (bytes: Uint8Array): Sheet[] => {
     try {
-        checkWorkbookSize(bytes)
-        return readSheets(bytes)
+        const entries = unpackArchive(bytes)
+        checkRowCount(Object.values(entries))
+        // SheetJS reads only archives, and would unpack the original without a limit.
+        return readSheets(zipSync(entries, { level: 0 }))
     } catch (error) {
         throw error instanceof ImportRefusedError
             ? error
