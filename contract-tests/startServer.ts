@@ -29,6 +29,7 @@ const startServer = async () => {
                 ...process.env,
                 DATABASE_URL: databaseUrl.href,
                 PORT: String(port),
+                SERVER_HOST: '127.0.0.1',
             },
             stdio: ['ignore', 'ignore', 'pipe'],
         },
