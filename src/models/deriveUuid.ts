@@ -3,8 +3,8 @@ import { sha1 } from '@noble/hashes/legacy.js'
 import { stringify as formatUuid } from 'uuid'
 
 /**
- * Returns the version 5 UUID of `name`. Without a JIT, the uuid package's own
- * v5 is three times as slow, which doubles the time of an import.
+ * Returns the version 5 UUID of `name`. An import hashes every row, and
+ * without a JIT the uuid package's own v5 is much slower.
  */
 export const deriveUuid = (name: string, namespace: Uint8Array): string => {
     const bytes = sha1
