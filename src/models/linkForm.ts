@@ -66,13 +66,15 @@ export const validateUrl = (url: string): string | undefined => {
     )
 }
 
-/** A stored closing date stays valid: "Closed" on a link's first day sets it to the day before. */
+/** Unchanged dates stay valid: "Closed" on a link's first day sets `closingDate` to the day before. */
 export const validateClosingDate = (
     { startDate, closingDate }: LinkFields,
     storedLink: LinkFields | undefined,
-): string | undefined =>
-    closingDate !== null &&
-    closingDate < startDate &&
-    closingDate !== storedLink?.closingDate
+): string | undefined => {
+    const isUnchanged =
+        startDate === storedLink?.startDate &&
+        closingDate === storedLink.closingDate
+    return closingDate !== null && closingDate < startDate && !isUnchanged
         ? 'Choose a day on or after the start date.'
         : undefined
+}
