@@ -4,6 +4,7 @@ import {
     launchApp,
     openFromMore,
     openTab,
+    pressAndFinishTask,
     pressButton,
     resumeAppAt,
     selectChoice,
@@ -60,7 +61,7 @@ describe('a premium user with 7 entries last month and 2 this month', () => {
     it('shares a CSV of last month with a total of 7', async () => {
         await openFromMore('Export')
         await pressButton('Previous month')
-        await pressButton('Share spreadsheet')
+        await pressAndFinishTask('Share spreadsheet')
 
         const [file] = services.files.shareFile.mock.lastCall
         expect(file).toMatchObject({

@@ -4,12 +4,12 @@ import {
     getButton,
     launchApp,
     openFromMore,
+    pressAndFinishTask,
     pressButton,
     selectChoice,
     toggleSwitch,
 } from '../support/app'
 import { BOOKMARKS_HTML, createFile } from '../support/import'
-import { pressAndFinishTask } from '../support/importScreens'
 import { readStoredLinks } from '../support/storage'
 import { linkFactory, TODAY } from '../test-data/records'
 

@@ -3,12 +3,12 @@ import {
     getButton,
     launchApp,
     openFromMore,
+    pressAndFinishTask,
     pressButton,
     restartApp,
     toggleSwitch,
 } from '../support/app'
 import { createFile, createSheet, createWorkbook } from '../support/import'
-import { pressAndFinishTask } from '../support/importScreens'
 import { failNextWrite, readStoredWins } from '../support/storage'
 import { winFactory } from '../test-data/records'
 

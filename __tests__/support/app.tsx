@@ -52,6 +52,12 @@ const pressByRole = async (role: string, name: Name) => {
 
 export const pressButton = (name: Name) => pressByRole('button', name)
 
+/** For a button whose task starts only after its busy state is drawn. */
+export const pressAndFinishTask = async (name: Name) => {
+    await pressButton(name)
+    await advanceTime(100)
+}
+
 export const selectChoice = (name: Name) => pressByRole('radio', name)
 
 export const toggleSwitch = (name: Name) => pressByRole('switch', name)

@@ -2,6 +2,7 @@ import React, { useState } from 'react'
 import { useServices } from '../../context/servicesContext'
 import { useShowSnackbar } from '../../context/snackbarContext'
 import { useAppSelector } from '../../hooks/useAppStore'
+import { useBusyState } from '../../hooks/useBusyState'
 import { createChoices } from '../../models/choice'
 import { formatPeriod, type Period } from '../../models/period'
 import { createCsvExport } from '../../services/data/csvExport'
@@ -23,13 +24,12 @@ const ExportForm: React.FC = () => {
     const { files } = useServices()
     const showSnackbar = useShowSnackbar()
     const [period, setPeriod] = useState<Period>({ kind: 'month', offset: 0 })
-    const [isSharing, setIsSharing] = useState(false)
+    const { isBusy, runTask } = useBusyState()
     const today = useAppSelector(selectToday)
     const stats = useAppSelector(state => selectStats(state, period))
     const isEmpty = stats.entryCount === 0 && stats.winCount === 0
 
     const shareExport = async (): Promise<void> => {
-        setIsSharing(true)
         try {
             await files.shareFile(
                 createCsvExport(stats, formatPeriod(period, today)),
@@ -39,7 +39,6 @@ const ExportForm: React.FC = () => {
                 text: 'The spreadsheet couldn’t be shared. Try again.',
             })
         }
-        setIsSharing(false)
     }
 
     return (
@@ -49,8 +48,8 @@ const ExportForm: React.FC = () => {
                     label="Share spreadsheet"
                     icon="export-variant"
                     disabled={isEmpty}
-                    isLoading={isSharing}
-                    onPress={shareExport}
+                    isLoading={isBusy}
+                    onPress={() => runTask(shareExport)}
                 />
             }>
             <PeriodPicker
