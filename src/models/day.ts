@@ -9,6 +9,8 @@ export type Month = string
 /** A UTC time in ISO 8601 with milliseconds. String order is time order. */
 export type Instant = string
 
+export const MS_PER_DAY = 24 * 60 * 60 * 1000
+
 export const toDayDate = (date: Date | dayjs.Dayjs): DayDate =>
     dayjs(date).format('YYYY-MM-DD')
 

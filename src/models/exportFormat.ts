@@ -11,9 +11,6 @@ import {
 
 type Row = (string | number | null)[]
 
-/** The single cell of the row that starts each section after the entries. */
-export const SECTION_TITLES = { wins: 'Wins', totals: 'Totals' }
-
 /** The heading of each column of the wins section, in order. */
 export const WIN_HEADINGS = {
     dayDate: 'Date',
@@ -74,13 +71,13 @@ export const createExportRows = (stats: Stats): Row[] => [
     ['Date', ...CATEGORY_IDS.map(getCategoryLabel), 'Total'],
     ...createDayRows(stats),
     [],
-    [SECTION_TITLES.wins],
+    ['Wins'],
     Object.values(WIN_HEADINGS),
     ...sortByKey(stats.wins, win => win.dayDate + win.createdAt).map(
         createWinRow,
     ),
     [],
-    [SECTION_TITLES.totals],
+    ['Totals'],
     ['Total entries', stats.entryCount],
     ['Total wins', stats.winCount],
     ['Total prize value (£)', formatDecimalPounds(stats.prizePence)],

@@ -1,8 +1,7 @@
 import clamp from 'lodash/clamp'
-import type { Instant } from './day'
+import { type Instant, MS_PER_DAY } from './day'
 
 const TRIAL_DAY_COUNT = 14
-const MS_PER_DAY = 24 * 60 * 60 * 1000
 
 export type Tier = 'trial' | 'premium' | 'basic'
 

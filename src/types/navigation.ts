@@ -3,7 +3,6 @@ import type {
     NativeStackNavigationProp,
     NativeStackScreenProps,
 } from '@react-navigation/native-stack'
-import type { ImportParamList } from './importNavigation'
 
 export type TabParamList = {
     Today: undefined
@@ -13,11 +12,11 @@ export type TabParamList = {
     More: undefined
 }
 
-export type RootStackParamList = ImportParamList & {
+export type RootStackParamList = {
     Tabs: NavigatorScreenParams<TabParamList> | undefined
     /** `linkId` fills in a new win from that link. */
     WinForm: { winId?: string; linkId?: string }
-    /** `url` and `title` fill in a new link.  */
+    /** `url` and `title` fill in a new link. */
     LinkForm: { linkId?: string; url?: string; title?: string } | undefined
     DueLinkQueue: undefined
     PlanAccount: undefined
@@ -26,6 +25,9 @@ export type RootStackParamList = ImportParamList & {
     PasswordReset: { email: string }
     Restore: { isBackupRequested?: boolean }
     Export: undefined
+    Import: undefined
+    ImportWins: undefined
+    ImportLinks: undefined
     Settings: undefined
     Help: undefined
 }

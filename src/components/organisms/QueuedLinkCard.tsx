@@ -20,6 +20,7 @@ const QueuedLinkCard: React.FC<QueuedLinkCardProps> = ({ link }) => {
     const today = useAppSelector(selectToday)
     const openUrl = useOpenUrl()
     const { category, closingDate, recurrence, title, url } = link
+    const details = `${getCategoryLabel(category)} · ${RECURRENCE_LABELS[recurrence]}`
 
     return (
         <Card isPadded style={styles.card}>
@@ -38,11 +39,9 @@ const QueuedLinkCard: React.FC<QueuedLinkCardProps> = ({ link }) => {
                     style={styles.text}>
                     {getHost(url)}
                 </AppText>
-                <AppText
-                    color="secondaryText"
-                    style={
-                        styles.text
-                    }>{`${getCategoryLabel(category)} · ${RECURRENCE_LABELS[recurrence]}`}</AppText>
+                <AppText color="secondaryText" style={styles.text}>
+                    {details}
+                </AppText>
             </View>
             {closingDate !== null && (
                 <AppText variant="heading" color="accent">

@@ -1,4 +1,4 @@
-import type { DayDate } from '../day'
+import { type DayDate, MS_PER_DAY } from '../day'
 import { splitWords } from './normalize'
 
 const MONTH_NAMES = splitWords(
@@ -7,7 +7,6 @@ const MONTH_NAMES = splitWords(
 
 const MAX_DATE_LENGTH = 60
 const MIN_YEAR = 1970
-const MS_PER_DAY = 24 * 60 * 60 * 1000
 // A spreadsheet's serial number for 1 January 1970.
 const UNIX_EPOCH_SERIAL = 25_569
 

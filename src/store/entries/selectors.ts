@@ -1,9 +1,8 @@
 import some from 'lodash/some'
 import type { CategoryId } from '../../models/category'
-import { getMonth } from '../../models/day'
 import {
     type DaySummary,
-    EMPTY_DAY_SUMMARY,
+    getDaySummary,
     getDayTotal,
     getEntryCount,
     type MonthSummaries,
@@ -14,10 +13,8 @@ import type { RootState } from '../types'
 export const selectMonthSummaries = (state: RootState): MonthSummaries =>
     state.summaries
 
-const selectShownDaySummary = (state: RootState): DaySummary => {
-    const dayDate = selectShownDay(state)
-    return state.summaries[getMonth(dayDate)]?.[dayDate] ?? EMPTY_DAY_SUMMARY
-}
+const selectShownDaySummary = (state: RootState): DaySummary =>
+    getDaySummary(state.summaries, selectShownDay(state))
 
 export const selectShownEntryCount = (
     state: RootState,

@@ -1,5 +1,0 @@
-export type ImportParamList = {
-    Import: undefined
-    ImportWins: undefined
-    ImportLinks: undefined
-}
