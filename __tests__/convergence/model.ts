@@ -2,7 +2,7 @@ import countBy from 'lodash/countBy'
 import groupBy from 'lodash/groupBy'
 import mapValues from 'lodash/mapValues'
 
-export interface Entry {
+interface Entry {
     /** Unique in a run, and copied by the entry's undo. */
     createdAt: string
     dayDate: string

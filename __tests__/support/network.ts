@@ -10,7 +10,7 @@ import {
 import type { Transport } from '../../src/types/network'
 
 /** Stands between a phone and the server. `forwardRequest` lets the request through. */
-export type Interceptor = (
+type Interceptor = (
     forwardRequest: () => Promise<AxiosResponse>,
     config: InternalAxiosRequestConfig,
 ) => Promise<AxiosResponse>

@@ -1,4 +1,4 @@
-export interface Emitter<T> {
+interface Emitter<T> {
     /** Returns the unsubscribe function. */
     addListener(listener: (value: T) => void): () => void
     emitValue(value: T): void

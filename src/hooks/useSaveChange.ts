@@ -6,10 +6,7 @@ import { useAppDispatch } from './useAppStore'
 const WRITE_FAILURE_TEXT = 'Not saved. Is your phone out of space?'
 
 /** Resolves to whether the change was stored. */
-export type SaveChange = (
-    thunk: AppThunk,
-    failureText?: string,
-) => Promise<boolean>
+type SaveChange = (thunk: AppThunk, failureText?: string) => Promise<boolean>
 
 /** Dispatches a thunk that writes to storage, and tells the user when it fails. */
 export const useSaveChange = (): SaveChange => {

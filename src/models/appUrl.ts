@@ -5,7 +5,7 @@ const UNENCODED_URL_PARAMETER = /[?&]url=(https?:\/\/.*?)(?:&title=|$)/
 const URL_PARAMETER = /[?&]url=([^&]*)/
 const TITLE_PARAMETER = /[?&]title=([^&]*)/
 
-export type AppUrlTarget =
+type AppUrlTarget =
     { screen: 'Links' } | { screen: 'LinkForm'; url: string; title: string }
 
 // React Native's URLSearchParams cuts a value at its first "=", and throws on a stray "%".

@@ -16,7 +16,7 @@ const DATE_FORMATS = {
     year: { axis: 'YYYY', description: 'YYYY' },
 }
 
-export type BarUnit = keyof typeof DATE_FORMATS
+type BarUnit = keyof typeof DATE_FORMATS
 
 export interface Bar {
     axisLabel: string

@@ -12,7 +12,7 @@ export const RECURRENCE_LABELS = {
     oneoff: 'One-off',
 }
 
-export type Recurrence = keyof typeof RECURRENCE_LABELS
+type Recurrence = keyof typeof RECURRENCE_LABELS
 
 /** The part of a link that the user edits. */
 export interface LinkFields {

@@ -8,7 +8,7 @@ import { type ApiRecord, isValidRecord } from './validation'
 const MAX_RECORDS_PER_PUSH = 1000
 const CURSOR_PATTERN = /^(\d+)\.(\d+)\.(\d+)$/
 
-export type RecordSet = Omit<Schemas['PushRequest'], 'cursor'>
+type RecordSet = Omit<Schemas['PushRequest'], 'cursor'>
 
 const groupRecords = (records: ApiRecord[]): RecordSet => ({
     entryEvents: records.filter(record => 'delta' in record),

@@ -8,7 +8,7 @@ import { createHttpAdapter, type FakeRequest } from './httpAdapter'
 import { ErrorResponse, type FakeResponse } from './responses'
 import { routeAccountRequest, routeAuthRequest } from './routes'
 
-export type DatabaseDump = FakeAccounts['accountsById']
+type DatabaseDump = FakeAccounts['accountsById']
 
 /** The server's API in memory. contract-tests/ holds it to the real server's behaviour. */
 export class FakeServer implements Transport {

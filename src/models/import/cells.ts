@@ -22,7 +22,7 @@ export const quoteCell = (text: string): string =>
 export const unescapeCell = (text: string = ''): string =>
     text[0] === "'" && FORMULA_PATTERN.test(text) ? text.slice(1).trim() : text
 
-export type CellGetter = (cells: string[], field: ColumnField) => string
+type CellGetter = (cells: string[], field: ColumnField) => string
 
 /** The getter returns an empty string for a field without a column. */
 export const createCellGetter = ({ fields }: WinTable): CellGetter => {

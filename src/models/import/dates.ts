@@ -55,7 +55,7 @@ const parseYear = (text: string): number => {
 
 export type DateFailure = 'unreadable' | 'incomplete' | 'nonexistent'
 
-export type DateResult =
+type DateResult =
     | { dayDate: DayDate; failure?: undefined }
     | { dayDate?: undefined; failure: DateFailure }
 

@@ -19,7 +19,7 @@ export interface RowMessage {
     message: string
 }
 
-export interface WinReadResult {
+interface WinReadResult {
     wins: Win[]
     /** Rows that are not imported. */
     errors: RowMessage[]

@@ -24,7 +24,7 @@ import { isOwnExport, type WinTable } from './winTable'
 const EMPTY_VALUE = /^(£?\s*[-–—]*|n\/a|uncategorised)$/i
 const CURRENCY_HEADING = /^currency$/i
 
-export interface WinDetails {
+interface WinDetails {
     fields: Omit<WinFields, 'dayDate'>
     /** For the user: what was moved to the notes or shortened. */
     warnings: string[]

@@ -3,7 +3,7 @@ import type { Win, WinFields } from '../win'
 import { deriveRecordId, INITIAL_VERSION } from './importedRecord'
 
 /** The cells that only Luckpenny's own export has. Empty for any other file. */
-export type ExportCells = Record<'id' | 'imported' | 'createdAt', string>
+type ExportCells = Record<'id' | 'imported' | 'createdAt', string>
 
 export type WinBuilder = (fields: WinFields, exportCells: ExportCells) => Win
 

@@ -14,7 +14,7 @@ import {
     writeLastImport,
 } from './lastImport'
 
-export interface ImportRequest<T> extends Pick<ImportSummary, 'fileName'> {
+interface ImportRequest<T> extends Pick<ImportSummary, 'fileName'> {
     /** A record whose id is stored and not deleted is skipped. */
     records: T[]
     /** Changes to stored records. An undo reverts them instead of deleting the record. */

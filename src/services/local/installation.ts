@@ -4,7 +4,7 @@ import type { Database } from './database'
 const INSTALLATION_KEY = 'installation'
 const FORMAT_VERSION = 1
 
-export interface Installation {
+interface Installation {
     formatVersion: number
     firstLaunchAt: Instant
 }

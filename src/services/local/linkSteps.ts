@@ -19,7 +19,7 @@ export interface LinkChanges {
     summaries?: MonthSummaries
 }
 
-export interface StoredStep {
+interface StoredStep {
     step: LinkStep
     changes: LinkChanges
 }

@@ -7,7 +7,7 @@ const INVALID_TOKEN_CLOSE_CODE = 4401
 // The server accepts a socket before it refuses the token, so opening is not yet a success.
 const STABLE_CONNECTION_MS = 30_000
 
-export interface LiveHandlers {
+interface LiveHandlers {
     /** Called on each connection. Messages sent while there was none are lost. */
     onOpen(): void
     onCursor(cursor: string): void

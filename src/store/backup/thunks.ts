@@ -17,7 +17,7 @@ import { updateBackup } from './updateBackup'
 
 export type CloudSummary = Schemas['SyncStatus']
 
-export interface MergeOptions {
+interface MergeOptions {
     /** The user's answer to the question that selectNeedsMergeConfirmation calls for. */
     isMergeConfirmed?: boolean
 }

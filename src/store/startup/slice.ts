@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 /** Today is usable from 'countsLoaded'. Links and wins are loaded by 'ready'. */
-export type StartupStatus =
+type StartupStatus =
     'loading' | 'countsLoaded' | 'ready' | 'readFailed' | 'unsupportedFormat'
 
 const initialState: { status: StartupStatus } = { status: 'loading' }

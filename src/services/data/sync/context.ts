@@ -13,7 +13,7 @@ import { throwIfAborted } from '../../network/apiError'
  */
 export const ITEMS_PER_TRANSACTION = 32
 
-export interface LoadedRecords {
+interface LoadedRecords {
     summaries: MonthSummaries
     wins: Win[]
     links: CompLink[]

@@ -16,7 +16,7 @@ import { type Batch, countRecords, isBatchFull, readBatch } from './batch'
 import type { SyncContext } from './context'
 import { markEvents, markRecords } from './marks'
 
-export interface PushResult {
+interface PushResult {
     acceptedCount: number
     rejectedCount: number
     /** Whether the batch was too small for the queue. */
