@@ -12,10 +12,15 @@ interface CommandContext {
 }
 
 /** After `runCommand`, time passes, killed phones launch again, and deleted cloud data must still be gone. */
-export const defineCommand = <Parameters>(
+export const defineCommand = <CommandParameters>(
     name: string,
-    arbitraries: { [Key in keyof Parameters]: fc.Arbitrary<Parameters[Key]> },
-    runCommand: (context: CommandContext, parameters: Parameters) => unknown,
+    arbitraries: {
+        [Key in keyof CommandParameters]: fc.Arbitrary<CommandParameters[Key]>
+    },
+    runCommand: (
+        context: CommandContext,
+        parameters: CommandParameters,
+    ) => unknown,
 ): fc.Arbitrary<fc.AsyncCommand<Model, System>> =>
     fc
         .record({

@@ -1,5 +1,5 @@
 import { Factory } from 'fishery'
-import { v5 as deriveUuid } from 'uuid'
+import { v5 } from 'uuid'
 import type { EntryEvent } from '../../src/models/entry'
 import type { CompLink } from '../../src/models/link'
 import type { Win } from '../../src/models/win'
@@ -10,7 +10,7 @@ export const NOW = '2027-01-08T12:00:00.000Z'
 
 const EARLIER_TODAY = '2027-01-08T09:00:00.000Z'
 
-const createId = (name: string) => deriveUuid(name, deriveUuid.URL)
+const createId = (name: string) => v5(name, v5.URL)
 
 export const entryEventFactory = Factory.define<EntryEvent>(({ sequence }) => ({
     id: createId(`event-${sequence}`),

@@ -6,9 +6,9 @@ const DOUBLE_TAP_INTERVAL_MS = 300
  * Ignores calls while `action` runs and just after it. For an action that puts
  * another record under the finger. The returned function never changes.
  */
-export const useDoubleTapGuard = <Parameters extends unknown[]>(
-    action: (...parameters: Parameters) => Promise<unknown>,
-): ((...parameters: Parameters) => void) => {
+export const useDoubleTapGuard = <ActionParameters extends unknown[]>(
+    action: (...parameters: ActionParameters) => Promise<unknown>,
+): ((...parameters: ActionParameters) => void) => {
     const actionRef = useRef(action)
     const isLockedRef = useRef(false)
 

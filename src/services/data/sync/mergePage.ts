@@ -72,8 +72,11 @@ export const advanceRestore = (
     if (restore === null || !page.hasMore) {
         return null
     }
-    const pageCount =
+    const pageRecordCount =
         sumBy(page.entryEvents, event => event.delta) +
         [...page.wins, ...page.links].filter(record => !record.deleted).length
-    return { ...restore, restoredCount: restore.restoredCount + pageCount }
+    return {
+        ...restore,
+        restoredCount: restore.restoredCount + pageRecordCount,
+    }
 }
