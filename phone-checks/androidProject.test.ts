@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
-import { CFB } from '@e965/xlsx'
 import { XMLParser, XMLValidator } from 'fast-xml-parser'
+import { strFromU8, unzipSync } from 'fflate'
 import { name as appName } from '../app.json'
 import { version } from '../package.json'
 import {
@@ -36,7 +36,7 @@ const getDefinedResources = file => {
     return [...matches].map(([, type, name]) => `${type}/${name}`)
 }
 
-/** Notifee ships this manifest in an AAR, which is a ZIP archive that CFB reads. */
+/** Notifee ships this manifest in an AAR, which is a ZIP archive. */
 const readNotifeeCoreManifest = () => {
     const directory = resolvePath(
         'node_modules/@notifee/react-native/android/libs',
@@ -44,13 +44,8 @@ const readNotifeeCoreManifest = () => {
     const archivePath = readdirSync(directory, { recursive: true }).find(file =>
         file.endsWith('.aar'),
     )
-    const archive = CFB.read(
-        readFileSync(resolvePath(directory, archivePath)),
-        { type: 'buffer' },
-    )
-    return Buffer.from(
-        CFB.find(archive, 'AndroidManifest.xml').content,
-    ).toString()
+    const entries = unzipSync(readFileSync(resolvePath(directory, archivePath)))
+    return strFromU8(entries['AndroidManifest.xml'])
 }
 
 const readLibraryManifests = async () => {

@@ -1,5 +1,5 @@
 import { CFB } from '@e965/xlsx/dist/xlsx.mini.min.js'
-import { zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import {
     createSheet,
     createWorkbook,
@@ -7,7 +7,7 @@ import {
 } from '../../../support/import'
 
 const HEADINGS = ['Date', 'Prize', 'Value']
-const SHEET_PATH = '/xl/worksheets/sheet1.xml'
+const SHEET_PATH = 'xl/worksheets/sheet1.xml'
 
 const createNumberCell = (value: number, format: string) => ({
     t: 'n',
@@ -24,14 +24,12 @@ const createMugWorkbook = (valueCell: unknown = 5) =>
     })
 
 const appendRows = (workbook: Uint8Array, cellXml: string) => {
-    const archive = CFB.read(Buffer.from(workbook), { type: 'buffer' })
+    const entries = unzipSync(workbook)
     const rowsXml = `<row>${cellXml}</row>`.padEnd(100).repeat(25_000)
-    const xml = Buffer.from(CFB.find(archive, SHEET_PATH).content)
-        .toString()
+    const xml = strFromU8(entries[SHEET_PATH])
         .replace('A1:C2', 'A1:C25002')
         .replace('</sheetData>', `${rowsXml}</sheetData>`)
-    CFB.utils.cfb_add(archive, SHEET_PATH, Buffer.from(xml))
-    return CFB.write(archive, { type: 'buffer', fileType: 'zip' })
+    return zipSync({ ...entries, [SHEET_PATH]: strToU8(xml) })
 }
 
 describe('a workbook of wins', () => {
