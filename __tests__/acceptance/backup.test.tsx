@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import {
     createServerWithBackup,
-    getCloudStatus,
     launchBackedUpApp,
     submitCredentials,
     waitForBackup,
@@ -13,7 +12,7 @@ import {
     openTab,
     pressButton,
 } from '../support/app'
-import { readRecordSet } from '../support/phone'
+import { getCloudStatus, readRecordSet } from '../support/phone'
 import { createTestServices } from '../support/services'
 import { getDayTotal, tapTile } from '../support/today'
 import {

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import {
     createServerWithBackup,
-    getCloudStatus,
     submitCredentials,
     waitForBackup,
 } from '../support/account'
@@ -13,7 +12,11 @@ import {
     toggleSwitch,
 } from '../support/app'
 import { createTestNetwork, loseRequest } from '../support/network'
-import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/phone'
+import {
+    CREDENTIALS,
+    getCloudStatus,
+    OTHER_CREDENTIALS,
+} from '../support/phone'
 import { createTestServices } from '../support/services'
 import { entryEventFactory, winFactory } from '../test-data/records'
 

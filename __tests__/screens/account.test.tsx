@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
 import {
-    getCloudStatus,
     launchBackedUpApp,
     submitCredentials,
     waitForBackup,
@@ -13,7 +12,11 @@ import {
     resumeAppAt,
     toggleSwitch,
 } from '../support/app'
-import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/phone'
+import {
+    CREDENTIALS,
+    getCloudStatus,
+    OTHER_CREDENTIALS,
+} from '../support/phone'
 import { readStoredEvents } from '../support/storage'
 import { tapTile } from '../support/today'
 import { entryEventFactory } from '../test-data/records'

@@ -31,6 +31,3 @@ export const launchBackedUpApp = async (records?: SeedRecords) => {
     await waitForBackup()
     return { server, services }
 }
-
-export const getCloudStatus = (server: FakeServer, email = CREDENTIALS.email) =>
-    server.getBackup(email).getStatus()

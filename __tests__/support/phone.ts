@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy'
+import type { FakeServer } from '../../dev/stand-ins/fakeServer/fakeServer'
 import type { CategoryId } from '../../src/models/category'
 import { findDays } from '../../src/models/daySummary'
 import { createDatabase } from '../../src/services/local/database'
@@ -99,6 +100,9 @@ export const addEntries = async (
         await phone.dispatch(addEntry(category))
     }
 }
+
+export const getCloudStatus = (server: FakeServer, email = CREDENTIALS.email) =>
+    server.getBackup(email).getStatus()
 
 /** The records in the API's form, ordered by id. */
 export const normalizeRecords = records =>

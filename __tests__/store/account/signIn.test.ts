@@ -15,6 +15,7 @@ import { respondWithLoginPage } from '../../support/network'
 import {
     addEntries,
     CREDENTIALS,
+    getCloudStatus,
     OTHER_CREDENTIALS,
     restartPhone,
     startBackedUpPhone,
@@ -139,9 +140,7 @@ describe('signOut', () => {
 
         const [push] = phone.network.getRequests('/sync/push')
         expect(JSON.parse(push.config.data).entryEvents).toHaveLength(1)
-        expect(server.getBackup(CREDENTIALS.email).getStatus().entryCount).toBe(
-            4,
-        )
+        expect(getCloudStatus(server).entryCount).toBe(4)
     })
 
     it('discards a response that arrives afterwards', async () => {
@@ -163,11 +162,12 @@ describe('requestPasswordReset', () => {
     it('sends the trimmed address', async () => {
         const phone = await startPhone(server)
 
-        const outcome = await phone.dispatch(
-            requestPasswordReset('pat@example.com '),
-        )
+        await phone.dispatch(requestPasswordReset('pat@example.com '))
 
-        expect(outcome.isSuccess).toBe(true)
+        const [request] = phone.network.getRequests('/auth/password-reset')
+        expect(JSON.parse(request.config.data)).toEqual({
+            email: 'pat@example.com',
+        })
     })
 
     it('does not take a Wi-Fi login page for success', async () => {

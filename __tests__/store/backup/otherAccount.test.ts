@@ -12,6 +12,7 @@ import {
 import {
     addEntries,
     CREDENTIALS,
+    getCloudStatus,
     OTHER_CREDENTIALS,
     signInPhone,
     startBackedUpPhone,
@@ -24,7 +25,7 @@ let server
 let phone
 
 const countCloudEntries = ({ email }) =>
-    server.getBackup(email).getStatus().entryCount
+    getCloudStatus(server, email).entryCount
 
 const switchAccount = async credentials => {
     await phone.dispatch(signOut())

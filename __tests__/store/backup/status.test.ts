@@ -19,7 +19,7 @@ import { undoEntry } from '../../../src/store/entries/thunks'
 import { updateWins } from '../../../src/store/wins/thunks'
 import {
     addEntries,
-    CREDENTIALS,
+    getCloudStatus,
     restartPhone,
     startBackedUpPhone,
     startPhone,
@@ -32,8 +32,6 @@ const win = winFactory.build()
 
 let server
 let phone
-
-const getCloudStatus = () => server.getBackup(CREDENTIALS.email).getStatus()
 
 /** Leaves one entry and one edit failed. */
 const refuseChanges = async () => {
@@ -194,14 +192,14 @@ describe('failed records', () => {
         await addEntries(phone, 3)
         await waitForSync()
 
-        expect(getCloudStatus().entryCount).toBe(3)
+        expect(getCloudStatus(server).entryCount).toBe(3)
     })
 
     it('are sent by retryBackup', async () => {
         await phone.dispatch(retryBackup())
         await waitForSync()
 
-        expect(getCloudStatus().entryCount).toBe(1)
+        expect(getCloudStatus(server).entryCount).toBe(1)
         expect(phone.select(selectBackupStatus)).toBe('upToDate')
     })
 

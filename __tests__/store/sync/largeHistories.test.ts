@@ -12,6 +12,7 @@ import {
 import { undoEntry } from '../../../src/store/entries/thunks'
 import {
     CREDENTIALS,
+    getCloudStatus,
     readRecordSet,
     startSignedInPhone,
     waitForSync,
@@ -90,9 +91,7 @@ describe('1,000 links of the greatest length', () => {
         expect(Math.max(...byteCounts)).toBeLessThan(
             SERVER_BODY_LIMIT_BYTES / 10,
         )
-        expect(server.getBackup(CREDENTIALS.email).getStatus().linkCount).toBe(
-            1000,
-        )
+        expect(getCloudStatus(server).linkCount).toBe(1000)
     })
 })
 

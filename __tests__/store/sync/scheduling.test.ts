@@ -17,6 +17,7 @@ import {
 import {
     addEntries,
     CREDENTIALS,
+    getCloudStatus,
     restartPhone,
     startBackedUpPhone,
     waitForSync,
@@ -28,8 +29,7 @@ import { entryEventFactory } from '../../test-data/records'
 let server
 let phone
 
-const countCloudEntries = () =>
-    server.getBackup(CREDENTIALS.email).getStatus().entryCount
+const countCloudEntries = () => getCloudStatus(server).entryCount
 
 beforeEach(async () => {
     server = new FakeServer()
