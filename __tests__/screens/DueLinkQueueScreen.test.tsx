@@ -146,6 +146,14 @@ describe('on a new day', () => {
         expect(screen.getByText('1 of 2')).toBeVisible()
     })
 
+    it('can be left with Done', async () => {
+        await resumeAppAt(services, `${TOMORROW}T08:00`)
+
+        await pressButton('Done')
+
+        expect(getSectionCounts()).toEqual({ Overdue: 2, Paused: 1 })
+    })
+
     it('opens Today after a restart', async () => {
         services.clock.setNow(`${TOMORROW}T08:00`)
 

@@ -135,6 +135,20 @@ describe('a link that was just marked entered', () => {
         ])
     })
 
+    it('leaves no Undo over the tiles of Today', async () => {
+        await openTab('Today')
+
+        expect(screen.queryByText('Entered Spa draw')).toBeNull()
+    })
+
+    it('is due today after its entry is undone on Today', async () => {
+        await openTab('Today')
+
+        await pressButton('Undo last entry')
+
+        expect(getButton('1 link due')).toBeVisible()
+    })
+
     it('is due today after Not entered', async () => {
         await pressButton('Spa draw')
         await pressButton('Not entered after all')
@@ -194,6 +208,17 @@ describe('the menu of a link', () => {
         expect(await readStoredWins(services.storage)).toMatchObject([
             { item: 'Spa draw', promoter: 'spa.example', category: 'email' },
         ])
+    })
+})
+
+describe('a closed link', () => {
+    it('is due again after Reopen', async () => {
+        await openLinks([{ ...overdueLink, closingDate: YESTERDAY }])
+
+        await pressButton('Spa draw')
+        await pressButton('Reopen')
+
+        expect(getSectionCounts()).toEqual({ Overdue: 1 })
     })
 })
 

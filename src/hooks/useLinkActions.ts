@@ -17,6 +17,7 @@ interface LinkActions {
     markEntered(link: CompLink): void
     markNotEntered(link: CompLink): void
     togglePaused(link: CompLink): void
+    reopenLink(link: CompLink): void
     deleteLink(link: CompLink): void
     /** Deletes without a question, and offers an undo. */
     clearLinks(links: CompLink[]): void
@@ -42,6 +43,8 @@ export const useLinkActions = (): LinkActions => {
         markNotEntered: link => saveChange(markLinkNotEntered(link.id)),
         togglePaused: link =>
             saveChange(updateLinks([link.id], { archived: !link.archived })),
+        reopenLink: link =>
+            saveChange(updateLinks([link.id], { closingDate: null })),
         deleteLink: async link => {
             if (await confirmDeletion(link.title)) {
                 await saveChange(updateLinks([link.id], { deleted: true }))

@@ -43,6 +43,11 @@ const DueLinkQueueScreen: React.FC<RootScreenProps<'DueLinkQueue'>> = ({
                         : 'The last link you opened has not been marked as entered.'
                 }>
                 <StartQueueButton />
+                <AppButton
+                    label="Done"
+                    variant="text"
+                    onPress={() => navigation.goBack()}
+                />
             </EmptyState>
         )
     }

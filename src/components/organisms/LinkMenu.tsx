@@ -3,7 +3,7 @@ import React from 'react'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { useLinkActions } from '../../hooks/useLinkActions'
 import type { CompLink } from '../../models/link'
-import { isEnteredOneOff } from '../../models/linkSchedule'
+import { isClosed, isEnteredOneOff } from '../../models/linkSchedule'
 import { getHost } from '../../models/url'
 import { selectToday } from '../../store/calendar/slice'
 import AppText from '../atoms/AppText'
@@ -16,13 +16,24 @@ interface LinkMenuProps {
 
 const LinkMenu: React.FC<LinkMenuProps> = ({ link, onClose }) => {
     const navigation = useNavigation()
-    const { deleteLink, markNotEntered, togglePaused } = useLinkActions()
+    const { deleteLink, markNotEntered, reopenLink, togglePaused } =
+        useLinkActions()
     const today = useAppSelector(selectToday)
     const isEntered = link.lastEnteredDate === today || isEnteredOneOff(link)
     const notEnteredAction: MenuAction = {
         icon: 'undo',
         title: 'Not entered after all',
         onPress: () => markNotEntered(link),
+    }
+    const reopenAction: MenuAction = {
+        icon: 'restore',
+        title: 'Reopen',
+        onPress: () => reopenLink(link),
+    }
+    const pauseAction: MenuAction = {
+        icon: link.archived ? 'play-outline' : 'pause',
+        title: link.archived ? 'Resume' : 'Pause',
+        onPress: () => togglePaused(link),
     }
 
     return (
@@ -43,11 +54,7 @@ const LinkMenu: React.FC<LinkMenuProps> = ({ link, onClose }) => {
                     onPress: () =>
                         navigation.navigate('LinkForm', { linkId: link.id }),
                 },
-                {
-                    icon: link.archived ? 'play-outline' : 'pause',
-                    title: link.archived ? 'Resume' : 'Pause',
-                    onPress: () => togglePaused(link),
-                },
+                isClosed(link, today) ? reopenAction : pauseAction,
                 {
                     icon: 'trash-can-outline',
                     title: 'Delete',

@@ -9,6 +9,9 @@ import {
     type EntryEvent,
     findUncancelledEntries,
 } from '../../models/entry'
+import type { CompLink } from '../../models/link'
+import { clearLastEntry } from '../../models/linkStep'
+import { LINK_COLLECTION } from './collections'
 import type { Database, Transaction } from './database'
 import { appendEvents, readDayEvents } from './events'
 
@@ -18,32 +21,56 @@ export const storeEvents = (
 ): Promise<MonthSummaries> =>
     database.runTransaction(transaction => appendEvents(transaction, events))
 
-/** Cancels the latest entry among the day's events that match. Writes nothing when there is none. */
+/** Returns the day's latest uncancelled entry that matches. */
+const readLatestEntry = async (
+    transaction: Transaction,
+    dayDate: DayDate,
+    isMatch: (event: EntryEvent) => boolean,
+): Promise<EntryEvent | undefined> => {
+    const events = (await readDayEvents(transaction, dayDate)).filter(isMatch)
+    return findUncancelledEntries(events, 1).at(0)
+}
+
+/** Writes nothing when no entry matches. */
 export const writeLatestEntryUndo = async (
     transaction: Transaction,
     dayDate: DayDate,
     isMatch: (event: EntryEvent) => boolean,
 ): Promise<MonthSummaries> => {
-    const events = (await readDayEvents(transaction, dayDate)).filter(isMatch)
-    return appendEvents(
-        transaction,
-        findUncancelledEntries(events, 1).map(createUndoEvent),
-    )
+    const entry = await readLatestEntry(transaction, dayDate, isMatch)
+    return entry ? appendEvents(transaction, [createUndoEvent(entry)]) : {}
 }
 
-/** Without `category`, cancels the latest entry of any. */
+/** Without `category`, cancels the latest entry of any. If it was a link's last entry, the link is due again. */
 export const cancelLatestEntry = (
     database: Database,
-    dayDate: DayDate,
-    category?: CategoryId,
-): Promise<MonthSummaries> =>
-    database.runTransaction(transaction =>
-        writeLatestEntryUndo(
+    { dayDate, category }: { dayDate: DayDate; category?: CategoryId },
+    now: Date,
+): Promise<{ summaries?: MonthSummaries; links?: CompLink[] }> =>
+    database.runTransaction(async transaction => {
+        const entry = await readLatestEntry(
             transaction,
             dayDate,
             event => category === undefined || event.category === category,
-        ),
-    )
+        )
+        if (entry === undefined) {
+            return {}
+        }
+        const summaries = await appendEvents(transaction, [
+            createUndoEvent(entry),
+        ])
+        if (entry.linkId === null) {
+            return { summaries }
+        }
+        const storedLinks = await LINK_COLLECTION.readRecords(transaction, [
+            entry.linkId,
+        ])
+        const links = storedLinks
+            .filter(link => link.lastEnteredDate === dayDate)
+            .map(link => clearLastEntry(link, now))
+        await LINK_COLLECTION.writeRecords(transaction, links)
+        return { summaries, links }
+    })
 
 /** Appends the +1 or -1 events that bring the count to `count`. */
 export const storeEntryCount = (

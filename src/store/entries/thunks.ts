@@ -36,10 +36,14 @@ export const addEntry =
 /** Cancels the shown day's latest entry in `category`, or in any category without one. */
 export const undoEntry =
     (category?: CategoryId): AppThunk =>
-    async (dispatch, getState, { database }) => {
+    async (dispatch, getState, { clock, database }) => {
         const dayDate = selectShownDay(getState())
-        const summaries = await cancelLatestEntry(database, dayDate, category)
-        dispatch(recordsChanged({ summaries }))
+        const changes = await cancelLatestEntry(
+            database,
+            { dayDate, category },
+            clock.getNow(),
+        )
+        dispatch(recordsChanged(changes))
     }
 
 export const setEntryCount =
