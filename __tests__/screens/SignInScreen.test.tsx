@@ -58,6 +58,17 @@ describe('signing in', () => {
         ).toBeVisible()
     })
 
+    it('leaves no error on Create account', async () => {
+        await submitCredentials('Sign in', {
+            ...CREDENTIALS,
+            password: 'wrong',
+        })
+
+        await pressButton('New here? Create an account')
+
+        expect(screen.queryByText(/don’t match/)).toBeNull()
+    })
+
     it('says when the phone is offline', async () => {
         act(() => services.connectivity.setConnected(false))
 

@@ -5,6 +5,7 @@ import {
     pressButton,
     restartApp,
     resumeAppAt,
+    toggleSwitch,
 } from '../support/app'
 import { getDayTotal } from '../support/today'
 
@@ -26,13 +27,27 @@ describe('the end of the trial', () => {
     it('says on Today what will lock, three days before', async () => {
         await resumeAppAt(services, '2027-01-19T13:00')
 
-        expect(screen.getByText('Backup, export lock in 3 days')).toBeVisible()
+        expect(
+            screen.getByText('Trial: backup and export lock in 3 days'),
+        ).toBeVisible()
     })
 
     it('offers the choice of plan', async () => {
         await resumeAppAt(services, AFTER_TRIAL)
 
         expect(screen.getByText('Your free trial has ended')).toBeVisible()
+    })
+
+    it('makes the backup switch ask for Premium, not a sign-in', async () => {
+        await resumeAppAt(services, AFTER_TRIAL)
+        await restartApp(services)
+        await openFromMore('Plan & account')
+
+        await toggleSwitch('Backup')
+
+        expect(
+            screen.getByText('Upgrade to Premium to turn backup on.'),
+        ).toBeOnTheScreen()
     })
 
     it('offers the choice only once', async () => {

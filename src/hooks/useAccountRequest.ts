@@ -22,6 +22,8 @@ export const useAccountRequest = (): AccountRequest => {
 
     const sendRequest = useCallback<AccountRequest['sendRequest']>(
         async (thunk, successText) => {
+            // Removes the failure of an earlier attempt.
+            showSnackbar(null)
             setIsPending(true)
             const outcome = await dispatch(thunk)
             setIsPending(false)

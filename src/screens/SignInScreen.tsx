@@ -34,6 +34,11 @@ const SignInScreen: React.FC<RootScreenProps<'SignIn'>> = ({
 
     const { form, submitForm } = useCredentialsForm(isNewAccount, leaveScreen)
 
+    const switchMode = (): void => {
+        form.clearErrors()
+        navigation.setParams({ isNewAccount: !isNewAccount })
+    }
+
     return (
         <StackScreenLayout
             footer={
@@ -64,9 +69,7 @@ const SignInScreen: React.FC<RootScreenProps<'SignIn'>> = ({
                         : 'New here? Create an account'
                 }
                 variant="outlined"
-                onPress={() =>
-                    navigation.setParams({ isNewAccount: !isNewAccount })
-                }
+                onPress={switchMode}
             />
             {isNewAccount ? (
                 <PrivacyButton />

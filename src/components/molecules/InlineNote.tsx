@@ -29,7 +29,7 @@ const InlineNote: React.FC<InlineNoteProps> = ({
 
 const styles = StyleSheet.create({
     note: { flexDirection: 'row', gap: SPACING.sm },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
 })
 
 export default InlineNote

@@ -16,7 +16,7 @@ const TrialCountdown: React.FC = () => {
         <AppText variant="small" color="onDayCard">
             {daysLeft > WARNING_DAY_COUNT
                 ? `Free trial: ${duration} left`
-                : `Backup, export lock in ${duration}`}
+                : `Trial: backup and export lock in ${duration}`}
         </AppText>
     )
 }

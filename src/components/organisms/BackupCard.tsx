@@ -1,5 +1,6 @@
 import React from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useShowSnackbar } from '../../context/snackbarContext'
 import { useAccountRequest } from '../../hooks/useAccountRequest'
 import { useAppSelector } from '../../hooks/useAppStore'
 import { useCloudMerge } from '../../hooks/useCloudMerge'
@@ -30,6 +31,7 @@ import SwitchRow from '../molecules/SwitchRow'
 const BackupCard: React.FC = () => {
     const { isPending, startBackup } = useCloudMerge()
     const { sendRequest } = useAccountRequest()
+    const showSnackbar = useShowSnackbar()
     const account = useAppSelector(selectAccount)
     const status = useAppSelector(selectBackupStatus)
     const isOn = useAppSelector(selectIsBackupOn)
@@ -39,6 +41,16 @@ const BackupCard: React.FC = () => {
     const failedCount = useAppSelector(selectFailedCount)
     const today = useAppSelector(selectToday)
     const isLocked = !useAppSelector(selectHasPremiumFeatures)
+
+    const switchBackup = (isTurnedOn: boolean): void => {
+        if (isLocked) {
+            showSnackbar({ text: 'Upgrade to Premium to turn backup on.' })
+        } else if (isTurnedOn) {
+            startBackup()
+        } else {
+            sendRequest(turnOffBackup())
+        }
+    }
 
     return (
         <Card>
@@ -50,9 +62,7 @@ const BackupCard: React.FC = () => {
                 }
                 isOn={isOn && !isLocked}
                 disabled={isPending}
-                onChange={isTurnedOn =>
-                    isTurnedOn ? startBackup() : sendRequest(turnOffBackup())
-                }
+                onChange={switchBackup}
             />
             {account && (
                 <View style={styles.details}>

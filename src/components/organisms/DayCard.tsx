@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
         minHeight: 68,
         paddingLeft: SPACING.lg,
     },
-    total: { flex: 1 },
+    total: { flex: 1, paddingVertical: SPACING.xs },
 })
 
 export default DayCard
