@@ -17,7 +17,7 @@ import { useSaveChange } from './useSaveChange'
 
 const UNDO_HINT: Notice = {
     icon: 'gesture-tap',
-    text: 'Tap a tile to log a comp. Hold it to undo.',
+    text: 'Tap a tile to log. Hold it to undo.',
 }
 
 const usePastDayNotice = (): Notice | null => {

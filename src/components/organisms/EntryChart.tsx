@@ -11,6 +11,8 @@ import ChartLabels from '../molecules/ChartLabels'
 
 const PLOT_HEIGHT = 88
 const MAX_BAR_WIDTH = 36
+// Keeps the first days of a new year visible beside whole years.
+const MIN_BAR_SHARE = 0.04
 // With more bars than this, a label for each would not fit.
 const MAX_LABELLED_BAR_COUNT = 7
 
@@ -34,7 +36,10 @@ const EntryChart: React.FC<EntryChartProps> = ({ chart: { bars, unit } }) => {
         ? bars
         : [bars[0], bars[Math.floor(bars.length / 2)], bars[bars.length - 1]]
     const data = bars.map(({ entryCount }): barDataItem => ({
-        value: entryCount,
+        value:
+            entryCount === 0
+                ? 0
+                : Math.max(entryCount, maxCount * MIN_BAR_SHARE),
         frontColor:
             entryCount === maxCount ? colors.primary : colors.primaryMuted,
     }))
