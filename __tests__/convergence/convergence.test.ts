@@ -27,6 +27,9 @@ jest.mock('uuid', () => ({
         `00000000-0000-4000-8000-${String(++mockIdCount).padStart(12, '0')}`,
 }))
 
+// The app logs each operation that a kill interrupts.
+jest.spyOn(console, 'warn').mockImplementation()
+
 // The commands that queue every record again are rare, because they repair earlier faults.
 const anyCommand = fc.oneof(
     { weight: 24, arbitrary: record.saveRecord },
