@@ -1,7 +1,8 @@
 import type { Reducer } from '@reduxjs/toolkit'
 import type { MonthSummaries } from '../models/daySummary'
+import type { RecordChanges } from '../models/loadedRecords'
 import type { EditableRecord } from '../models/record'
-import { type RecordChanges, recordsChanged } from './actions'
+import { recordsChanged } from './actions'
 
 // These are plain reducers because Immer would draft and freeze thousands of
 // records at start-up and on each change.

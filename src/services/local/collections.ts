@@ -64,6 +64,17 @@ const createCollection = <T extends EditableRecord>(
 export const WIN_COLLECTION = createCollection<Win>('wins')
 export const LINK_COLLECTION = createCollection<CompLink>('links')
 
+/** Returns the stored version of each of `items` that has one. */
+export const readRecordsById = async <T extends EditableRecord>(
+    transaction: Transaction,
+    collection: Collection<T>,
+    items: { id: string }[],
+): Promise<Map<string, T>> => {
+    const ids = items.map(item => item.id)
+    const records = await collection.readRecords(transaction, ids)
+    return new Map(records.map(record => [record.id, record]))
+}
+
 export const loadRecords = <T extends EditableRecord>(
     database: Database,
     collection: Collection<T>,

@@ -9,7 +9,7 @@ import {
     type EntryEvent,
     findUncancelledEntries,
 } from '../../models/entry'
-import type { CompLink } from '../../models/link'
+import type { RecordChanges } from '../../models/loadedRecords'
 import { clearLastEntry } from '../../models/linkStep'
 import { LINK_COLLECTION } from './collections'
 import type { Database, Transaction } from './database'
@@ -46,7 +46,7 @@ export const cancelLatestEntry = (
     database: Database,
     { dayDate, category }: { dayDate: DayDate; category?: CategoryId },
     now: Date,
-): Promise<{ summaries?: MonthSummaries; links?: CompLink[] }> =>
+): Promise<RecordChanges> =>
     database.runTransaction(async transaction => {
         const entry = await readLatestEntry(
             transaction,

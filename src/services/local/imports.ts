@@ -1,10 +1,14 @@
 import pick from 'lodash/pick'
 import { reviseImportedRecord } from '../../models/import/importedRecord'
 import type { ImportSummary } from '../../models/import/importSummary'
-import type { CompLink } from '../../models/link'
+import type { RecordChanges } from '../../models/loadedRecords'
 import { type EditableRecord, reviseRecord } from '../../models/record'
-import type { Win } from '../../models/win'
-import { type Collection, LINK_COLLECTION, WIN_COLLECTION } from './collections'
+import {
+    type Collection,
+    LINK_COLLECTION,
+    readRecordsById,
+    WIN_COLLECTION,
+} from './collections'
 import type { Database, Transaction } from './database'
 import {
     clearLastImport,
@@ -19,16 +23,6 @@ interface ImportRequest<T> extends Pick<ImportSummary, 'fileName'> {
     records: T[]
     /** Changes to stored records. An undo reverts them instead of deleting the record. */
     reopenings: RecordPatch<T>[]
-}
-
-const readRecordsById = async <T extends EditableRecord>(
-    transaction: Transaction,
-    collection: Collection<T>,
-    items: { id: string }[],
-): Promise<Map<string, T>> => {
-    const ids = items.map(item => item.id)
-    const records = await collection.readRecords(transaction, ids)
-    return new Map(records.map(record => [record.id, record]))
 }
 
 /**
@@ -112,7 +106,7 @@ const revertRecords = async <T extends EditableRecord>(
 export const storeImportUndo = (
     database: Database,
     now: Date,
-): Promise<{ wins?: Win[]; links?: CompLink[] }> =>
+): Promise<RecordChanges> =>
     database.runTransaction(async transaction => {
         const summary = await readLastImport(transaction)
         if (summary === null) {

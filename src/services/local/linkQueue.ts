@@ -1,16 +1,12 @@
 import { type LinkQueue, popStep, pushStep } from '../../models/linkQueue'
+import type { RecordChanges } from '../../models/loadedRecords'
 import type { Database } from './database'
 import { LINK_QUEUE_DOCUMENT, readDocument, writeDocument } from './documents'
-import {
-    type LinkChanges,
-    type StepRequest,
-    writeLinkStep,
-    writeLinkStepUndo,
-} from './linkSteps'
+import { type StepRequest, writeLinkStep, writeLinkStepUndo } from './linkSteps'
 
 export interface QueueUpdate {
     queue: LinkQueue
-    changes: LinkChanges
+    changes: RecordChanges
 }
 
 /** Stores the link, its entry and the queue's progress together. Null when nothing changed. */

@@ -1,6 +1,5 @@
 import { toDayDate } from '../../models/day'
-import type { MonthSummaries } from '../../models/daySummary'
-import type { CompLink } from '../../models/link'
+import type { RecordChanges } from '../../models/loadedRecords'
 import { canEnterLink } from '../../models/linkSchedule'
 import {
     applyOutcome,
@@ -14,14 +13,9 @@ import type { Database, Transaction } from './database'
 import { writeLatestEntryUndo } from './entries'
 import { appendEvents } from './events'
 
-export interface LinkChanges {
-    links: CompLink[]
-    summaries?: MonthSummaries
-}
-
 interface StoredStep {
     step: LinkStep
-    changes: LinkChanges
+    changes: RecordChanges
 }
 
 export interface StepRequest {
@@ -53,7 +47,7 @@ export const writeLinkStepUndo = async (
     transaction: Transaction,
     step: LinkStep,
     now: Date,
-): Promise<LinkChanges> => {
+): Promise<RecordChanges> => {
     const [storedLink] = await LINK_COLLECTION.readRecords(transaction, [
         step.linkId,
     ])
@@ -82,7 +76,7 @@ export const storeLinkStepUndo = (
     database: Database,
     step: LinkStep,
     now: Date,
-): Promise<LinkChanges> =>
+): Promise<RecordChanges> =>
     database.runTransaction(transaction =>
         writeLinkStepUndo(transaction, step, now),
     )
@@ -92,7 +86,7 @@ export const storeLinkNotEntered = (
     database: Database,
     linkId: string,
     now: Date,
-): Promise<LinkChanges> =>
+): Promise<RecordChanges> =>
     database.runTransaction(async transaction => {
         const [storedLink] = await LINK_COLLECTION.readRecords(transaction, [
             linkId,

@@ -1,8 +1,9 @@
 import type { AxiosInstance } from 'axios'
 import chunk from 'lodash/chunk'
-import type { MonthSummaries } from '../../../models/daySummary'
-import type { CompLink } from '../../../models/link'
-import type { Win } from '../../../models/win'
+import type {
+    LoadedRecords,
+    RecordChanges,
+} from '../../../models/loadedRecords'
 import type { Clock } from '../../../types/device'
 import type { Database, Transaction } from '../../local/database'
 import { throwIfAborted } from '../../network/apiError'
@@ -13,12 +14,6 @@ import { throwIfAborted } from '../../network/apiError'
  */
 export const ITEMS_PER_TRANSACTION = 32
 
-interface LoadedRecords {
-    summaries: MonthSummaries
-    wins: Win[]
-    links: CompLink[]
-}
-
 /** What one push or pull works with. Only one is in use at a time. */
 export interface SyncContext {
     clock: Clock
@@ -28,7 +23,7 @@ export interface SyncContext {
     signal: AbortSignal
     /** The in-memory copy of storage, which saves reading every summary and bucket. */
     getLoadedRecords(): LoadedRecords
-    onRecordsChanged(changes: Partial<LoadedRecords>): void
+    onRecordsChanged(changes: RecordChanges): void
 }
 
 /** Runs `operation` over `items` in a series of short transactions, and reports each one's changes. */
@@ -38,7 +33,7 @@ export const writeInTransactions = async <Item>(
     operation: (
         transaction: Transaction,
         items: Item[],
-    ) => Promise<Partial<LoadedRecords>>,
+    ) => Promise<RecordChanges>,
 ): Promise<void> => {
     throwIfAborted(context.signal)
     for (const transactionItems of chunk(items, ITEMS_PER_TRANSACTION)) {

@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual'
-import keyBy from 'lodash/keyBy'
 import sumBy from 'lodash/sumBy'
 import type { Restore } from '../../../models/backup'
 import { type EditableRecord, isSynced } from '../../../models/record'
 import {
     type Collection,
     LINK_COLLECTION,
+    readRecordsById,
     WIN_COLLECTION,
 } from '../../local/collections'
 import type { Schemas } from '../../network/schemas'
@@ -37,13 +37,13 @@ const mergeRecords = <T extends EditableRecord>(
         context,
         pulledRecords,
         async (transaction, records) => {
-            const ids = records.map(record => record.id)
-            const storedById = keyBy(
-                await collection.readRecords(transaction, ids),
-                record => record.id,
+            const storedById = await readRecordsById(
+                transaction,
+                collection,
+                records,
             )
             const newerRecords = records.filter(record =>
-                shouldStore(record, storedById[record.id]),
+                shouldStore(record, storedById.get(record.id)),
             )
             await collection.writeRecords(transaction, newerRecords)
             return { [collection.name]: newerRecords }
